@@ -1,0 +1,13 @@
+export * from "./blocks/status.js";
+export * from "./lists.js";
+export * from "./records/ids.js";
+export * from "./records/limits.js";
+export { RECORD_KINDS, recordErrors, writableFields } from "./records/schemas.js";
+export * from "./records/versions.js";
+export * from "./schedule/away.js";
+export * from "./schedule/wakingHours.js";
+export * from "./schedule/workHours.js";
+export * from "./time/dates.js";
+export * from "./time/dayParts.js";
+export * from "./time/spans.js";
+export * from "./time/zones.js";

@@ -1,0 +1,35 @@
+const compare = (a, b) => (a < b ? -1 : Number(a > b));
+
+/** A sorted copy. Keys compare with `<`, so no locale can change the order. */
+export const sortedBy = (items, ...keys) =>
+  [...items].sort((a, b) => {
+    for (const key of keys) {
+      const order = compare(key(a), key(b));
+      if (order) return order;
+    }
+    return 0;
+  });
+
+export const groupedBy = (items, keyOf) => {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+};
+
+export const indexedById = (records) =>
+  new Map(records.map((record) => [record.id, record]));
+
+export const findById = (records, id) =>
+  records.find((record) => record.id === id);
+
+/** `records` with each of `changed` added, or put in place of its namesake. */
+export const upserted = (records, changed = []) => [
+  ...indexedById([...records, ...changed]).values(),
+];
+
+export const sumOf = (items, valueOf) =>
+  items.reduce((sum, item) => sum + valueOf(item), 0);

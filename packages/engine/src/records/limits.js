@@ -1,0 +1,12 @@
+export const FREE_BLOCKS_PER_DAY = 5;
+export const MIN_BLOCK_MINUTES = 5;
+export const MAX_BLOCK_MINUTES = 720;
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_NOTES_LENGTH = 500;
+export const MAX_REASON_LENGTH = 200;
+export const MAX_REPEAT_DAYS = 365;
+export const MAX_EARLIER_RULES = 50;
+export const MAX_AWAY_RANGES = 500;
+export const MAX_SHIFT_OVERRIDES = 4000;
+export const FIRST_DATE = "2000-01-01";
+export const LAST_DATE = "2099-12-31";

@@ -1,0 +1,71 @@
+import { IANAZone } from "luxon";
+import {
+  DAY,
+  MINUTE,
+  addDays,
+  clockToMinutes,
+  minutesToClock,
+  utcDateOf,
+} from "./dates.js";
+
+const offsetsByZone = new Map();
+
+const lookUpOffset = (instant, zone) =>
+  IANAZone.create(zone).offset(instant) * MINUTE;
+
+const offsetAtStartOf = (utcDay, zone) => {
+  if (!offsetsByZone.has(zone)) offsetsByZone.set(zone, new Map());
+  const offsets = offsetsByZone.get(zone);
+  if (!offsets.has(utcDay)) {
+    offsets.set(utcDay, lookUpOffset(utcDay * DAY, zone));
+  }
+  return offsets.get(utcDay);
+};
+
+// A zone look-up costs about 100 times the arithmetic, so only a day with a
+// clock change in it is looked up instant by instant.
+const offsetAt = (instant, zone) => {
+  const utcDay = Math.floor(instant / DAY);
+  const offset = offsetAtStartOf(utcDay, zone);
+  return offset === offsetAtStartOf(utcDay + 1, zone)
+    ? offset
+    : lookUpOffset(instant, zone);
+};
+
+export const isZone = (zone) => IANAZone.create(zone).isValid;
+
+export const dateAt = (instant, zone) =>
+  utcDateOf(instant + offsetAt(instant, zone));
+
+/** Minutes past midnight on the wall clock. */
+export const minuteOfDay = (instant, zone) =>
+  Math.floor(((instant + offsetAt(instant, zone)) % DAY) / MINUTE);
+
+export const clockAt = (instant, zone) =>
+  minutesToClock(minuteOfDay(instant, zone));
+
+/**
+ * The instant at which the wall clock shows `minutes` past the date's midnight.
+ * A skipped time moves forward; a repeated one takes the earlier instant.
+ */
+export const instantAtMinute = (date, minutes, zone) => {
+  const wall = Date.parse(date) + minutes * MINUTE;
+  const before = offsetAt(wall - DAY, zone);
+  if (offsetAt(wall - before, zone) === before) return wall - before;
+  const after = offsetAt(wall + DAY, zone);
+  return offsetAt(wall - after, zone) === after ? wall - after : wall - before;
+};
+
+export const instantAt = (date, clock, zone) =>
+  instantAtMinute(date, clockToMinutes(clock), zone);
+
+/** The span between two clock times; an end not after the start is next day's. */
+export const spanBetween = (date, startClock, endClock, zone) => ({
+  start: instantAt(date, startClock, zone),
+  end: instantAt(endClock > startClock ? date : addDays(date, 1), endClock, zone),
+});
+
+/** Midnight to midnight: 23 or 25 hours when the clocks change. */
+export const daySpan = (date, zone) => spanBetween(date, "00:00", "00:00", zone);
+
+export const todayOf = ({ now, user }) => dateAt(now, user.timeZone);

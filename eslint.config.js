@@ -41,7 +41,10 @@ module.exports = [
       parserOptions: { ecmaVersion: "latest", sourceType: "module" },
       globals: { ...globals.node, document: "readonly", window: "readonly" },
     },
-    settings: { react: { version: "19.2" }, "import/ignore": ["node_modules/(?!@hourkept)"] },
+    settings: {
+      react: { version: "19.2" },
+      "import/ignore": ["node_modules/(?!@hourkept)", "\\.png$"],
+    },
     rules: {
       eqeqeq: ["error", "always", { null: "ignore" }],
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
@@ -55,7 +58,11 @@ module.exports = [
   },
   {
     files: ["apps/**", "packages/ui/**"],
-    ...reactHooks.configs["recommended-latest"],
+    plugins: { "react-hooks": reactHooks },
+    rules: {
+      "react-hooks/rules-of-hooks": "error",
+      "react-hooks/exhaustive-deps": "error",
+    },
   },
   { files: [...TESTS, "test/**"], languageOptions: { globals: globals.jest } },
   {
@@ -65,7 +72,9 @@ module.exports = [
       "no-console": "error",
       "no-restricted-properties": [
         "error",
-        ...["toSorted", "toRelative", "toHuman"].map((name) => notOnHermes(name)),
+        ...["toSorted", "toRelative", "toHuman"].map((name) =>
+          notOnHermes(name),
+        ),
         ...["Object", "Map"].map((object) => notOnHermes("groupBy", object)),
         ...[
           "supportedValuesOf",
@@ -81,7 +90,12 @@ module.exports = [
   mayNotImport("functions", REACT, ours("planner", "store", "services", "ui")),
   mayNotImport("packages/engine", FIREBASE, REACT, REDUX, ours("*")),
   mayNotImport("packages/services", REDUX, ours("*")),
-  mayNotImport("packages/store", FIREBASE, REACT, ours("planner", "services", "ui")),
+  mayNotImport(
+    "packages/store",
+    FIREBASE,
+    REACT,
+    ours("planner", "services", "ui"),
+  ),
   mayNotImport("packages/ui", FIREBASE, REDUX, ours("*")),
   {
     files: ["packages/engine/src/**"],
@@ -91,7 +105,10 @@ module.exports = [
         ...[
           "MemberExpression[object.name=/^Date(Time)?$/][property.name='now']",
           "NewExpression[callee.name='Date'][arguments.length=0]",
-        ].map((selector) => ({ selector, message: "Take `now` as an argument." })),
+        ].map((selector) => ({
+          selector,
+          message: "Take `now` as an argument.",
+        })),
       ],
     },
   },

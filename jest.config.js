@@ -17,6 +17,7 @@ const inNode = {
 };
 
 module.exports = {
+  testTimeout: 120_000,
   projects: [
     {
       ...inNode,

@@ -33,3 +33,18 @@ export const upserted = (records, changed = []) => [
 
 export const sumOf = (items, valueOf) =>
   items.reduce((sum, item) => sum + valueOf(item), 0);
+
+/** `compute`, remembering its result for each key. */
+export const memoized = (compute) => {
+  const results = new Map();
+  return (key) => {
+    if (!results.has(key)) results.set(key, compute(key));
+    return results.get(key);
+  };
+};
+
+export const medianOf = (numbers) => {
+  const sorted = sortedBy(numbers, (number) => number);
+  const middle = (sorted.length - 1) / 2;
+  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
+};

@@ -40,3 +40,15 @@ export const isRunning = (block, now) =>
 
 export const doneMinutesOf = (block) =>
   block.status === "done" ? (block.actualMinutes ?? block.minutes) : 0;
+
+/** Whether another block at the same time would clash with this one. */
+export const takesTime = (block) =>
+  isPlaced(block) && block.status !== "skipped";
+
+/** When a done block really happened, if that was recorded; otherwise null. */
+export const actualSpanOf = (block) => {
+  if (block.status !== "done" || !(block.actualStart || block.actualMinutes))
+    return null;
+  const start = block.actualStart ?? block.start;
+  return { start, end: start + doneMinutesOf(block) * MINUTE };
+};

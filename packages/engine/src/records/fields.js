@@ -39,7 +39,7 @@ const lengthFrom = (min) =>
   );
 
 export const id = v.pipe(v.string(), v.regex(/^[\w-]{1,128}$/));
-export const count = wholeNumber(0, Number.MAX_SAFE_INTEGER);
+export const count = wholeNumber(0, 1_000_000);
 export const instant = wholeNumber(0, Date.UTC(9999, 0));
 export const weekday = wholeNumber(0, 6);
 export const minutes = lengthFrom(MIN_BLOCK_MINUTES);

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+import { endOf } from "../blocks/status.js";
 import * as field from "./fields.js";
 import {
   MAX_AWAY_RANGES,
@@ -147,6 +148,7 @@ export const SCHEMAS = {
     state: v.picklist(["open", "accepted", "dismissed", "expired"]),
     scope: v.nullish(v.picklist(["series", "once"])),
     decidedAt: v.nullish(field.instant),
+    before: v.nullish(v.object({ done: field.count, total: field.count })),
   }),
   recaps: v.object({
     ...owned,
@@ -156,6 +158,7 @@ export const SCHEMAS = {
     completionPct: v.pipe(v.number(), v.minValue(0), v.maxValue(100)),
     perDay: listOf(v.looseObject({ date: field.date }), 7),
     topMisses: listOf(field.id, 10),
+    missCounts: v.nullish(listOf(field.count, 10)),
     ignoredSlots: listOf(v.string(), 24),
     overloadDays: listOf(field.date, 7),
   }),
@@ -188,4 +191,5 @@ export const writableFields = (kind, record) => ({
     Object.keys(SCHEMAS[kind].entries).map((key) => [key, record[key] ?? null]),
   ),
   autoAt: record.autoAt ?? 0,
+  ...(kind === "blocks" && { endAt: endOf(record) }),
 });

@@ -17,7 +17,8 @@ export const editedByApp = (record, patch, now) => ({
 /** Whether version `a` of a record beats version `b`. */
 export const isNewer = (a, b) => {
   const lead =
-    (a.updatedAt ?? 0) - (b.updatedAt ?? 0) || (a.autoAt ?? 0) - (b.autoAt ?? 0);
+    (a.updatedAt ?? 0) - (b.updatedAt ?? 0) ||
+    (a.autoAt ?? 0) - (b.autoAt ?? 0);
   return lead ? lead > 0 : (a.writerId ?? "") > (b.writerId ?? "");
 };
 

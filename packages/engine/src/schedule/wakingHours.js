@@ -1,4 +1,9 @@
-import { HOUR, addDays, clockToMinutes, minutesToClock } from "../time/dates.js";
+import {
+  HOUR,
+  addDays,
+  clockToMinutes,
+  minutesToClock,
+} from "../time/dates.js";
 import { subtractSpans } from "../time/spans.js";
 import { dateAt, daySpan, spanBetween } from "../time/zones.js";
 import { shiftsAround } from "./workHours.js";

@@ -1,9 +1,12 @@
 import { addDays, weekdayOf } from "../time/dates.js";
 import { spanBetween } from "../time/zones.js";
 
+export const usualWeekOf = (workSchedule) =>
+  workSchedule?.days ?? weekOfShifts([]);
+
 export const usualShiftOn = (workSchedule, date) => {
   const weekday = weekdayOf(date);
-  return workSchedule?.days.find((day) => day.weekday === weekday);
+  return usualWeekOf(workSchedule).find((day) => day.weekday === weekday);
 };
 
 /** The shift that starts on a date, or null on a day off. */
@@ -21,7 +24,9 @@ export const shiftsAround = ({ user, workSchedule }, date) =>
   [-1, 0, 1].flatMap((days) => {
     const day = addDays(date, days);
     const shift = shiftOn(workSchedule, day);
-    return shift ? [spanBetween(day, shift.start, shift.end, user.timeZone)] : [];
+    return shift
+      ? [spanBetween(day, shift.start, shift.end, user.timeZone)]
+      : [];
   });
 
 export const shiftOf = ({ enabled, start, end }) => ({

@@ -1,16 +1,22 @@
+import { memoized } from "../lists.js";
+
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 export const MINUTES_PER_DAY = 24 * 60;
 
+// Dates are counted as days since 1 January 1970, a Thursday.
+const dayOfDate = memoized((date) => Date.parse(date) / DAY);
+const dateOfDay = memoized((day) =>
+  new Date(day * DAY).toISOString().slice(0, 10),
+);
+
 /** The `YYYY-MM-DD` date on which an instant falls in UTC. */
-export const utcDateOf = (instant) =>
-  new Date(instant).toISOString().slice(0, 10);
+export const utcDateOf = (instant) => dateOfDay(Math.floor(instant / DAY));
 
-export const addDays = (date, days) => utcDateOf(Date.parse(date) + days * DAY);
+export const addDays = (date, days) => dateOfDay(dayOfDate(date) + days);
 
-export const daysBetween = (from, to) =>
-  (Date.parse(to) - Date.parse(from)) / DAY;
+export const daysBetween = (from, to) => dayOfDate(to) - dayOfDate(from);
 
 /** Every date from `from` through `to`. */
 export const datesBetween = (from, to) =>
@@ -19,7 +25,7 @@ export const datesBetween = (from, to) =>
   );
 
 /** 0 is Monday. */
-export const weekdayOf = (date) => (new Date(date).getUTCDay() + 6) % 7;
+export const weekdayOf = (date) => (dayOfDate(date) + 3) % 7;
 
 export const weekStartOf = (date) => addDays(date, -weekdayOf(date));
 

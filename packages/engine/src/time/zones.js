@@ -24,7 +24,7 @@ const offsetAtStartOf = (utcDay, zone) => {
 
 // A zone look-up costs about 100 times the arithmetic, so only a day with a
 // clock change in it is looked up instant by instant.
-const offsetAt = (instant, zone) => {
+export const offsetAt = (instant, zone) => {
   const utcDay = Math.floor(instant / DAY);
   const offset = offsetAtStartOf(utcDay, zone);
   return offset === offsetAtStartOf(utcDay + 1, zone)
@@ -62,10 +62,38 @@ export const instantAt = (date, clock, zone) =>
 /** The span between two clock times; an end not after the start is next day's. */
 export const spanBetween = (date, startClock, endClock, zone) => ({
   start: instantAt(date, startClock, zone),
-  end: instantAt(endClock > startClock ? date : addDays(date, 1), endClock, zone),
+  end: instantAt(
+    endClock > startClock ? date : addDays(date, 1),
+    endClock,
+    zone,
+  ),
 });
 
 /** Midnight to midnight: 23 or 25 hours when the clocks change. */
-export const daySpan = (date, zone) => spanBetween(date, "00:00", "00:00", zone);
+export const daySpan = (date, zone) =>
+  spanBetween(date, "00:00", "00:00", zone);
 
 export const todayOf = ({ now, user }) => dateAt(now, user.timeZone);
+
+export const hourAt = (instant, zone) =>
+  Math.floor(minuteOfDay(instant, zone) / 60);
+
+/** A date's whole hours on the wall clock: one is skipped or doubled at a change. */
+export const hoursOfDay = (date, zone) => {
+  const { start, end } = daySpan(date, zone);
+  const marks = [];
+  for (
+    let at = start;
+    at < end;
+    at += (60 - (minuteOfDay(at, zone) % 60)) * MINUTE
+  ) {
+    marks.push(at);
+  }
+  return marks;
+};
+
+/** Whether two zones' clocks agree now and in the other season, as a zone's aliases do. */
+export const keepSameTime = (zone, other, now) =>
+  [now, now + 182 * DAY].every(
+    (instant) => offsetAt(instant, zone) === offsetAt(instant, other),
+  );

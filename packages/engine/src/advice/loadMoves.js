@@ -1,0 +1,170 @@
+import { sortedBy } from "../lists.js";
+import { isLive } from "../records/versions.js";
+import { DAY, addDays, datesBetween } from "../time/dates.js";
+import { hourAt } from "../time/zones.js";
+import { fits } from "./fit.js";
+import { plannedMinutesOf } from "./load.js";
+import { chanceOf } from "./luck.js";
+import { gainsEnough } from "./score.js";
+import { mayMoveBlock, rankedTargets } from "./targets.js";
+import { highestFirst, isAbove, isBelow } from "./thresholds.js";
+
+const CUT = { aboveMinutes: 180, belowAdherence: 0.6 };
+const WHILE_TRYING_NEW_TIMES = { aboveMinutes: 270, days: 28 };
+const SHORTEST_CUT_BLOCK = 15;
+
+/** Within the next six days, to one that has room and does not hold the task yet. */
+const toAnotherDay = (outlook, { block, current, currentTotal }, proposals) => {
+  const { minutes, planDate, taskId } = block;
+  const proposed = { ...current, removed: minutes };
+  const dates = datesBetween(addDays(planDate, 1), addDays(planDate, 6)).filter(
+    (date) => {
+      const { planned, ceiling } = outlook.loadOn(date);
+      return (
+        !isAbove(planned + minutes, ceiling) &&
+        !proposals.addsTo(date) &&
+        !outlook.blocksOn(date).some((other) => other.taskId === taskId)
+      );
+    },
+  );
+  const [target] = sortedBy(
+    dates.flatMap(
+      (date) =>
+        rankedTargets(outlook, proposed, date).find(
+          ({ start, total }) =>
+            gainsEnough(total, currentTotal) &&
+            fits(outlook, block, { start, minutes }) &&
+            proposals.isUnclaimed({ start, minutes }),
+        ) ?? [],
+    ),
+    ({ total }) => highestFirst(total),
+    ({ start }) => start,
+  );
+  return (
+    target && {
+      type: "moveDay",
+      proposed: { ...proposed, hour: target.hour },
+      slots: [{ start: target.start, minutes }],
+    }
+  );
+};
+
+/** By the day's excess, if that leaves a block worth doing. */
+const shorter = (outlook, { block, current }) => {
+  const { planned, ceiling } = current.load;
+  const removed = Math.ceil((planned - ceiling) / 5 - 1e-9) * 5;
+  const minutes = block.minutes - removed;
+  return (
+    minutes >= SHORTEST_CUT_BLOCK && {
+      type: "shorten",
+      proposed: { ...current, removed },
+      slots: [{ start: block.start, minutes }],
+    }
+  );
+};
+
+const dropped = (outlook, { block, current }) => ({
+  type: "drop",
+  proposed: { ...current, removed: block.minutes },
+  slots: [],
+});
+
+/** On a long day, or on one that the routine alone would not overload. */
+const oneOffToAnotherDay = (outlook, trouble, proposals) => {
+  const { date, planned, ceiling } = trouble.current.load;
+  const routine = plannedMinutesOf(
+    outlook.blocksOn(date).filter((block) => block.occurrenceDate),
+  );
+  const helps = planned > CUT.aboveMinutes || !isAbove(routine, ceiling);
+  return (
+    helps &&
+    !trouble.block.occurrenceDate &&
+    toAnotherDay(outlook, trouble, proposals)
+  );
+};
+
+/**
+ * Cuts lower the median, which invites more cuts. So a day that is only over the
+ * median gets one, and only when it is long and the person is struggling. A new
+ * time may yet cure the struggle, so while one is on trial the day must be longer.
+ */
+const mayCut = ({ plan, history }, { date, planned, outOfTime }) => {
+  if (outOfTime) return true;
+  const accepted = plan.recommendations.filter(
+    (each) => each.state === "accepted" && isLive(each),
+  );
+  const cutAlready = accepted.some(
+    (each) =>
+      each.date === date && ["shorten", "drop"].includes(each.move.type),
+  );
+  const trying = accepted.some(
+    ({ move, decidedAt }) =>
+      move.type === "moveTime" &&
+      decidedAt > plan.now - WHILE_TRYING_NEW_TIMES.days * DAY,
+  );
+  const { done, total } = history.overall;
+  return (
+    planned > (trying ? WHILE_TRYING_NEW_TIMES : CUT).aboveMinutes &&
+    isBelow(done / total, CUT.belowAdherence) &&
+    !cutAlready
+  );
+};
+
+/** An overloaded day's movable blocks, the long and unlikely ones first. */
+const blocksAtRisk = (outlook, pattern, proposals) => {
+  const { plan, history, tasks, blocksOn, loadOn, totalOf } = outlook;
+  const cases = blocksOn(pattern.date)
+    .filter(
+      (block) =>
+        mayMoveBlock(outlook, block) && !proposals.hasTask(block.taskId),
+    )
+    .map((block) => {
+      const option = {
+        task: tasks.get(block.taskId),
+        hour: hourAt(block.start, plan.user.timeZone),
+        minutes: block.minutes,
+      };
+      const current = { ...option, load: loadOn(pattern.date) };
+      const atRisk =
+        block.minutes *
+        (CUT.belowAdherence - chanceOf(history, option.task, option.hour));
+      return {
+        pattern,
+        block,
+        from: block,
+        current,
+        currentTotal: totalOf(current),
+        atRisk,
+      };
+    });
+  return sortedBy(
+    cases,
+    ({ atRisk }) => highestFirst(atRisk),
+    ({ block }) => block.start,
+    ({ block }) => block.id,
+  );
+};
+
+const firstMove = (outlook, pattern, proposals) => {
+  const troubles = blocksAtRisk(outlook, pattern, proposals);
+  // A routine that needs no cut is left on its days too.
+  const moves = mayCut(outlook, pattern)
+    ? [toAnotherDay, shorter, dropped]
+    : [oneOffToAnotherDay];
+  for (const moveOf of moves) {
+    for (const trouble of troubles) {
+      const move = moveOf(outlook, trouble, proposals);
+      if (move) return { ...trouble, ...move };
+    }
+  }
+  return null;
+};
+
+/** Offers each overloaded day one move: another day, else shorten, else drop. */
+export const proposeLoadMoves = (outlook, patterns, proposals) => {
+  for (const pattern of patterns) {
+    if (pattern.kind !== "overload" || proposals.isDismissed(pattern)) continue;
+    const move = firstMove(outlook, pattern, proposals);
+    if (move) proposals.add(move);
+  }
+};

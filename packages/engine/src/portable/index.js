@@ -1,0 +1,3 @@
+export * from "./backup.js";
+export * from "./csv.js";
+export * from "./restore.js";

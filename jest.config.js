@@ -1,7 +1,9 @@
-const inNode = {
+const inNode = (displayName, ...testMatch) => ({
+  displayName,
+  testMatch: testMatch.map((folder) => `<rootDir>/${folder}/**/*.test.js`),
   testEnvironment: "node",
   transform: {
-    "\\.m?js$": [
+    "\\.js$": [
       "babel-jest",
       {
         plugins: [
@@ -13,19 +15,57 @@ const inNode = {
     ],
   },
   // Jest's sandbox makes each read of a global slow, which property tests feel.
-  sandboxInjectedGlobals: ["Math", "Number"],
-};
+  sandboxInjectedGlobals: [
+    "Array",
+    "Boolean",
+    "Map",
+    "Math",
+    "Number",
+    "Object",
+  ],
+});
+
+const UNBUILT_PACKAGES = [
+  "@?react-native",
+  "@?expo",
+  "@react-navigation",
+  "@reduxjs",
+  "@shopify/flash-list",
+  "immer",
+  "react-redux",
+  "standard-navigation",
+  "uuid",
+];
+
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/{apps,test/phone}/**/*.test.js"],
+  resolver: "react-native-worklets/jest/resolver",
+  setupFiles: [
+    "react-native-gesture-handler/jestSetup",
+    "<rootDir>/test/phone/nativeModules.js",
+  ],
+  transform: {
+    "\\.m?[jt]sx?$": [
+      "babel-jest",
+      {
+        presets: ["babel-preset-expo"],
+        plugins: ["@babel/plugin-transform-dynamic-import"],
+        caller: { name: "metro", bundler: "metro", platform },
+      },
+    ],
+  },
+  transformIgnorePatterns: [`node_modules/(?!${UNBUILT_PACKAGES.join("|")})`],
+});
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 180_000,
+  maxWorkers: 2,
   projects: [
-    {
-      ...inNode,
-      displayName: "unit",
-      testMatch: [
-        "<rootDir>/packages/{engine,store,services}/**/*.test.js",
-        "<rootDir>/test/sync/**/*.test.js",
-      ],
-    },
+    inNode("unit", "packages/engine", "dev/seeds", "test/sync"),
+    inNode("server", "test/rules", "test/server"),
+    onPhone("ios"),
+    onPhone("android"),
   ],
 };

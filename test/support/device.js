@@ -3,11 +3,15 @@ import {
   createPlannerStore,
   deviceChanged,
   operations,
+  selectLive,
   selectPlan,
 } from "@hourkept/store";
 import { createFakeBilling } from "../../dev/fakes/fakeBilling.js";
 import { createFakeNotifier } from "../../dev/fakes/fakeNotifier.js";
 import { createMemoryStorage } from "./memoryStorage.js";
+
+export const isSynced = (state) =>
+  selectLive(state) && Object.keys(state.queue).length === 0;
 
 let launches = 0;
 
@@ -17,7 +21,12 @@ let launches = 0;
  */
 export const createDevice = (
   server,
-  { clockError = 0, storage = createMemoryStorage(), ...link } = {},
+  {
+    clockError = 0,
+    permission = "granted",
+    storage = createMemoryStorage(),
+    ...link
+  } = {},
 ) => {
   const now = () => Date.now() + device.clockError;
   const device = {
@@ -26,7 +35,7 @@ export const createDevice = (
     network: { up: true, latency: () => 1, losesAnswer: () => false, ...link },
     keychain: {},
     billing: createFakeBilling(now),
-    notifier: createFakeNotifier({ now, permission: "granted" }),
+    notifier: createFakeNotifier({ now, permission }),
     state: () => device.store.getState(),
     plan: () => selectPlan(device.state()),
     blocksOn: (date) => blocksPlannedOn(device.plan(), date),

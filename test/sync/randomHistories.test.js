@@ -20,6 +20,7 @@ const checkHistory = async (seed) => {
   });
   let lossRate = 0;
   const link = {
+    permission: "denied",
     latency: () => random.oneOf([1, 50, 300]),
     losesAnswer: () => random.chance(lossRate),
   };

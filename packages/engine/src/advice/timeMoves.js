@@ -10,7 +10,6 @@ import { isBadLuck, isFluke } from "./luck.js";
 import { MORNING_ENDS_AT } from "./patterns.js";
 import { gainsEnough } from "./score.js";
 import { mayMoveBlock, mayMoveTask, rankedTargets } from "./targets.js";
-import { highestFirst } from "./thresholds.js";
 
 /**
  * Stands in for the next block of a task that has none: its usual time on the

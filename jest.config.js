@@ -1,7 +1,10 @@
+const RESOLVER = "<rootDir>/test/support/resolver.cjs";
+
 const inNode = (displayName, ...testMatch) => ({
   displayName,
   testMatch: testMatch.map((folder) => `<rootDir>/${folder}/**/*.test.js`),
   testEnvironment: "node",
+  resolver: RESOLVER,
   transform: {
     "\\.js$": [
       "babel-jest",
@@ -41,7 +44,7 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/{apps,test/phone}/**/*.test.js"],
-  resolver: "react-native-worklets/jest/resolver",
+  resolver: RESOLVER,
   setupFiles: [
     "react-native-gesture-handler/jestSetup",
     "<rootDir>/test/phone/nativeModules.js",

@@ -26,11 +26,14 @@ const flipsOn = async ({ db, now }, read, { uid, date, arrival }) => {
     const flagged =
       arrival?.get("overLimit") &&
       (await read(blocksOf(db, uid).doc(arrival.id)));
-    return flagged?.exists ? [{ ...flagged.data(), overLimit: true }] : [];
+    return flagged?.exists
+      ? [{ ...flagged.data(), id: flagged.id, overLimit: true }]
+      : [];
   }
   const day = await read(blocksOf(db, uid).where("planDate", "==", date));
   const blocks = day.docs.map((block) => ({
     ...block.data(),
+    id: block.id,
     storedAt: block.createTime.toMillis(),
     ...(block.id === arrival?.id && {
       arrivedAt: arrival.updateTime.toMillis(),

@@ -38,6 +38,7 @@ export const loadOn = (plan, date, blocks, usual) => {
     date,
     planned,
     available,
+    room,
     usual,
     ceiling,
     outOfTime: isAbove(planned, room),

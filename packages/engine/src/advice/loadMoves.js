@@ -4,13 +4,13 @@ import { DAY, addDays, datesBetween } from "../time/dates.js";
 import { hourAt } from "../time/zones.js";
 import { fits } from "./fit.js";
 import { plannedMinutesOf } from "./load.js";
-import { chanceOf } from "./luck.js";
+import { adherenceAround } from "./luck.js";
 import { gainsEnough } from "./score.js";
 import { mayMoveBlock, rankedTargets } from "./targets.js";
 import { highestFirst, isAbove, isBelow } from "./thresholds.js";
 
 const CUT = { aboveMinutes: 180, belowAdherence: 0.6 };
-const WHILE_TRYING_NEW_TIMES = { aboveMinutes: 270, days: 28 };
+const WHILE_TRYING_NEW_TIMES = { aboveMinutes: 240, days: 28 };
 const SHORTEST_CUT_BLOCK = 15;
 
 /** Within the next six days, to one that has room and does not hold the task yet. */
@@ -88,14 +88,17 @@ const oneOffToAnotherDay = (outlook, trouble, proposals) => {
  * median gets one, and only when it is long and the person is struggling. A new
  * time may yet cure the struggle, so while one is on trial the day must be longer.
  */
-const mayCut = ({ plan, history }, { date, planned, outOfTime }) => {
+const mayCut = ({ plan, history }, { date, planned, room, outOfTime }) => {
   if (outOfTime) return true;
   const accepted = plan.recommendations.filter(
     (each) => each.state === "accepted" && isLive(each),
   );
+  // A cut that the day needed to fit its free time is not this one.
   const cutAlready = accepted.some(
-    (each) =>
-      each.date === date && ["shorten", "drop"].includes(each.move.type),
+    ({ date: cutDate, move: { type, from, to } }) =>
+      cutDate === date &&
+      (type === "shorten" || type === "drop") &&
+      !isAbove(planned + from.minutes - (to?.minutes ?? 0), room),
   );
   const trying = accepted.some(
     ({ move, decidedAt }) =>
@@ -127,7 +130,7 @@ const blocksAtRisk = (outlook, pattern, proposals) => {
       const current = { ...option, load: loadOn(pattern.date) };
       const atRisk =
         block.minutes *
-        (CUT.belowAdherence - chanceOf(history, option.task, option.hour));
+        (CUT.belowAdherence - adherenceAround(history, option.hour));
       return {
         pattern,
         block,

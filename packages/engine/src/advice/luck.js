@@ -6,11 +6,11 @@ import { isBelow } from "./thresholds.js";
 // A few blocks can look good or bad by chance. These read the wider record, to
 // decide which qualifying moves are worth offering. They change no score.
 
-const REACH_HOURS = 4;
+const REACH_HOURS = 7;
 const STEADY = { overall: 0.7, task: 0.5 };
 
 /** Adherence in the hours around one, with nearer hours counting more. */
-const adherenceAround = ({ hours }, hour) => {
+export const adherenceAround = ({ hours }, hour) => {
   const weighted = (key) =>
     sumOf(hours, (tally) => {
       const apart = Math.abs(tally.hour - hour);
@@ -38,10 +38,3 @@ export const isFluke = ({ history, slotValues }, hour, currentHour) =>
     adherenceAround(history, hour),
     adherenceAround(history, currentHour),
   );
-
-/** How likely a block is to be done: 70% by its stretch of the day, 30% by its task. */
-export const chanceOf = (history, task, hour) => {
-  const around = adherenceAround(history, hour);
-  const { done, total } = tallyOf(history.ofTask(task.id));
-  return 0.7 * around + 0.3 * ((done + 4 * around) / (total + 4));
-};

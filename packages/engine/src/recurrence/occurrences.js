@@ -10,7 +10,7 @@ import {
 import { derivedId } from "../records/ids.js";
 import { FREE_BLOCKS_PER_DAY } from "../records/limits.js";
 import { editedByApp, isLive } from "../records/versions.js";
-import { addDays, datesBetween } from "../time/dates.js";
+import { DAY, addDays, datesBetween } from "../time/dates.js";
 import { clockAt, instantAt, todayOf } from "../time/zones.js";
 import { firstFreeTime } from "./firstFreeTime.js";
 import {
@@ -25,13 +25,14 @@ import {
 
 const lastStoredDate = (plan) => addDays(todayOf(plan), HORIZON_DAYS);
 
-/** The plan with only the blocks that sit on, or came from, `date` or later. */
-const fromDate = (plan, date) => ({
-  ...plan,
-  blocks: plan.blocks.filter(
-    (block) => block.planDate >= date || (block.occurrenceDate ?? "") >= date,
-  ),
-});
+/** The plan without the blocks that neither sit near nor came from `date` or later. */
+const fromDate = (plan, date) => {
+  const earliest = Date.parse(date) - DAY;
+  const isRecent = ({ start, planDate, occurrenceDate }) =>
+    start >= earliest ||
+    (occurrenceDate !== planDate && occurrenceDate && occurrenceDate >= date);
+  return { ...plan, blocks: plan.blocks.filter(isRecent) };
+};
 
 /** Whether the app may still rewrite or remove an occurrence. */
 export const isUntouchedFuture = (block, now) =>

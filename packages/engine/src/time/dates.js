@@ -5,6 +5,9 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 export const MINUTES_PER_DAY = 24 * 60;
 
+/** A remainder that stays positive before 1970, which a date picker can reach. */
+export const wrapped = (value, period) => ((value % period) + period) % period;
+
 // Dates are counted as days since 1 January 1970, a Thursday.
 const dayOfDate = memoized((date) => Date.parse(date) / DAY);
 const dateOfDay = memoized((day) =>
@@ -25,7 +28,7 @@ export const datesBetween = (from, to) =>
   );
 
 /** 0 is Monday. */
-export const weekdayOf = (date) => (dayOfDate(date) + 3) % 7;
+export const weekdayOf = (date) => wrapped(dayOfDate(date) + 3, 7);
 
 export const weekStartOf = (date) => addDays(date, -weekdayOf(date));
 

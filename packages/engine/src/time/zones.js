@@ -1,4 +1,5 @@
 import { IANAZone } from "luxon";
+import { memoized } from "../lists.js";
 import {
   DAY,
   MINUTE,
@@ -6,28 +7,23 @@ import {
   clockToMinutes,
   minutesToClock,
   utcDateOf,
+  wrapped,
 } from "./dates.js";
-
-const offsetsByZone = new Map();
 
 const lookUpOffset = (instant, zone) =>
   IANAZone.create(zone).offset(instant) * MINUTE;
 
-const offsetAtStartOf = (utcDay, zone) => {
-  if (!offsetsByZone.has(zone)) offsetsByZone.set(zone, new Map());
-  const offsets = offsetsByZone.get(zone);
-  if (!offsets.has(utcDay)) {
-    offsets.set(utcDay, lookUpOffset(utcDay * DAY, zone));
-  }
-  return offsets.get(utcDay);
-};
+const dailyOffsetsIn = memoized((zone) =>
+  memoized((utcDay) => lookUpOffset(utcDay * DAY, zone)),
+);
 
 // A zone look-up costs about 100 times the arithmetic, so only a day with a
 // clock change in it is looked up instant by instant.
 export const offsetAt = (instant, zone) => {
   const utcDay = Math.floor(instant / DAY);
-  const offset = offsetAtStartOf(utcDay, zone);
-  return offset === offsetAtStartOf(utcDay + 1, zone)
+  const atStartOf = dailyOffsetsIn(zone);
+  const offset = atStartOf(utcDay);
+  return offset === atStartOf(utcDay + 1)
     ? offset
     : lookUpOffset(instant, zone);
 };
@@ -39,7 +35,7 @@ export const dateAt = (instant, zone) =>
 
 /** Minutes past midnight on the wall clock. */
 export const minuteOfDay = (instant, zone) =>
-  Math.floor(((instant + offsetAt(instant, zone)) % DAY) / MINUTE);
+  Math.floor(wrapped(instant + offsetAt(instant, zone), DAY) / MINUTE);
 
 export const clockAt = (instant, zone) =>
   minutesToClock(minuteOfDay(instant, zone));

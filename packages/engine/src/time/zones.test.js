@@ -65,7 +65,7 @@ test("weeks start on Monday, across a year's end", () => {
 
 test("the cached offsets agree with luxon in any zone at any instant", () => {
   const instants = fc.integer({
-    min: Date.UTC(2026, 0),
+    min: Date.UTC(1960, 0),
     max: Date.UTC(2029, 0),
   });
   fc.assert(

@@ -1,4 +1,4 @@
-import { casual } from "chrono-node";
+import { casual } from "chrono-node/en";
 import { MAX_BLOCK_MINUTES, MIN_BLOCK_MINUTES } from "../records/limits.js";
 import { cleanLine, withAsciiDigits } from "../records/text.js";
 import {

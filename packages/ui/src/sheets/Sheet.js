@@ -1,5 +1,6 @@
 import {
   KeyboardAvoidingView,
+  Platform,
   Pressable,
   StyleSheet,
   View,
@@ -10,6 +11,12 @@ import Scroller from "../layout/Scroller";
 import Text from "../text/Text";
 import { themedStyles } from "../theme/look";
 import { COLUMN, RADIUS, SPACE } from "../theme/tokens";
+
+// A browser leaves the focus on the button behind the sheet.
+const takeFocus = (panel) => {
+  if (Platform.OS === "web" && panel && !panel.contains(document.activeElement))
+    panel.focus({ preventScroll: true });
+};
 
 /**
  * A panel at the bottom of the screen; the navigator slides it in over a scrim.
@@ -31,6 +38,8 @@ const Sheet = ({ title, verb, onSubmit, onClose, tall, bare, children }) => {
         tabIndex={-1}
       />
       <View
+        ref={takeFocus}
+        tabIndex={-1}
         role="dialog"
         aria-modal
         aria-label={title}
@@ -71,6 +80,8 @@ const useStyles = themedStyles(({ colors }) => ({
     ...COLUMN,
     flexShrink: 1,
     overflow: "hidden",
+    outlineStyle: "solid",
+    outlineWidth: 0,
     borderTopLeftRadius: RADIUS.md,
     borderTopRightRadius: RADIUS.md,
     backgroundColor: colors.surface,

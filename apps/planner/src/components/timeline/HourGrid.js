@@ -26,8 +26,8 @@ const HourGrid = ({ date, user, workSchedule, scale }) => {
           style={[styles.work, box, { left: gutter }]}
         />
       ))}
-      {hoursOfDay(date, zone).map((instant) => (
-        <Fragment key={instant}>
+      {hoursOfDay(date, zone).map((instant, index) => (
+        <Fragment key={index}>
           <View style={[styles.line, { top: yOf(instant), left: gutter }]} />
           <Text
             type="caption"
@@ -45,9 +45,9 @@ const HourGrid = ({ date, user, workSchedule, scale }) => {
       ))}
       {/* Screen readers skip these 48 stops, and use the Add button. */}
       <View aria-hidden style={{ marginLeft: gutter }}>
-        {halfHours.map((start) => (
+        {halfHours.map((start, index) => (
           <Pressable
-            key={start}
+            key={index}
             aria-label={`Add at ${timeText(start, zone)}`}
             tabIndex={-1}
             style={({ pressed }) => [

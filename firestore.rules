@@ -113,11 +113,12 @@ service cloud.firestore {
     }
 
     function isRecurrence(rule) {
-      return rule.keys().hasOnly(['kind', 'days', 'n']) && (
-        rule.kind in ['none', 'daily', 'weekdays']
-        || (rule.kind == 'everyN' && isWhole(rule.n, 1, 365))
-        || (rule.kind == 'weekly' && isList(rule.days, 7) && rule.days.size() > 0
-          && rule.days.hasOnly([0, 1, 2, 3, 4, 5, 6])));
+      return rule.keys().hasOnly(['kind', 'days', 'n'])
+        && rule.kind in ['none', 'daily', 'weekdays', 'weekly', 'everyN']
+        && (rule.kind == 'everyN' ? isWhole(rule.n, 1, 365) : rule.get('n', null) == null)
+        && (rule.kind == 'weekly'
+          ? isList(rule.days, 7) && rule.days.size() > 0 && rule.days.hasOnly([0, 1, 2, 3, 4, 5, 6])
+          : rule.get('days', null) == null);
     }
 
     // Text is measured with a pattern, because size() counts an emoji as two.

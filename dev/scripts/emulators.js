@@ -12,7 +12,7 @@ export const portsIn = (configFile) =>
     .filter(Boolean);
 
 /** Points the Admin SDK, here and in child processes, at a config file's emulators. */
-export const aimAtEmulators = (configFile) => {
+const aimAtEmulators = (configFile) => {
   const addresses = addressesIn(readConfig(configFile));
   Object.assign(process.env, {
     GCLOUD_PROJECT: DEMO_PROJECT.projectId,

@@ -68,6 +68,21 @@ test("a started block keeps its clock across a restart, and its real length is o
   );
 });
 
+test("days and weeks that are not on the phone load when they are asked for", async ({
+  signedIn,
+}) => {
+  const phone = await signedIn({
+    blocks: [aBlock("2026-09-29 18:00", { status: "done" })],
+  });
+  await phone.goTo("Receipts");
+  for (let month = 12; month >= 9; month -= 1)
+    await phone.tap("Show earlier days");
+  await expectShown(phone.button(/^Tue 29\sSep 100%/));
+  await phone.tap(/^Weekly recap/);
+  for (let week = 0; week < 15; week += 1) await phone.tap("Previous week");
+  await expectShown(phone.text("1 of 1 block done"));
+});
+
 test("catching up settles a block or a day at a time", async ({ signedIn }) => {
   const phone = await signedIn({
     blocks: [...pastBlocks("18:00", "mm"), ...pastBlocks("20:00", "m")],

@@ -36,7 +36,7 @@ export {
   recordErrors,
   writableFields,
 } from "./records/schemas.js";
-export { cleanLine, foldText, wholeNumberFrom } from "./records/text.js";
+export { foldText, wholeNumberFrom } from "./records/text.js";
 export * from "./records/versions.js";
 export { notPlacedOn, planOccurrences } from "./recurrence/occurrences.js";
 export {

@@ -12,7 +12,7 @@ export const selectNow = (state) => state.device.now;
 
 export const selectAccount = (state) => state.session.account;
 
-export const selectUser = (state) =>
+const selectUser = (state) =>
   state.records.users[selectAccount(state)?.uid];
 
 export const selectZone = (state) => selectUser(state)?.timeZone ?? "UTC";

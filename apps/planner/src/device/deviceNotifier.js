@@ -15,7 +15,11 @@ const IN_A_BROWSER = {
   onResponse: () => () => {},
 };
 
-const permissionFrom = ({ granted, status }) => (granted ? "granted" : status);
+// Android 13 reports "denied" before it has ever asked, so the status cannot be used.
+const permissionFrom = ({ granted, canAskAgain }) => {
+  if (granted) return "granted";
+  return canAskAgain ? "undetermined" : "denied";
+};
 
 const register = async () => {
   // Android 13 shows no prompt until a channel exists.
@@ -72,7 +76,9 @@ export const createDeviceNotifier = () => {
       permissionFrom(await Notifications.getPermissionsAsync()),
     requestPermission: async () => {
       await registered;
-      return permissionFrom(await Notifications.requestPermissionsAsync());
+      return (await Notifications.requestPermissionsAsync()).granted
+        ? "granted"
+        : "denied";
     },
     schedule: async (blockId, at, title) => {
       await registered;

@@ -13,6 +13,7 @@ jest.mock("expo-notifications", () => ({
   dismissNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({
     granted: false,
     status: "denied",
@@ -45,6 +46,15 @@ test("the prompt comes after Android's channel and after buttons that open the a
       options: { opensAppToForeground: true },
     })),
   );
+});
+
+test.each([
+  [{ granted: true, canAskAgain: true }, "granted"],
+  [{ granted: false, status: "denied", canAskAgain: true }, "undetermined"],
+  [{ granted: false, status: "denied", canAskAgain: false }, "denied"],
+])("the phone's %j means %s", async (answer, permission) => {
+  Notifications.getPermissionsAsync.mockResolvedValue(answer);
+  expect(await createDeviceNotifier().getPermission()).toBe(permission);
 });
 
 test("a reminder is scheduled under its block's id and listed back, unless its time has passed", async () => {

@@ -1,4 +1,10 @@
-import { isInSeries, usualLengthOf } from "@hourkept/engine";
+import {
+  MINUTE,
+  clockAt,
+  dateAt,
+  isInSeries,
+  usualLengthOf,
+} from "@hourkept/engine";
 import { operations } from "@hourkept/store";
 import { ChoiceField, Row, Stack, SwitchField, Text } from "@hourkept/ui";
 import RangeNotice from "../components/app/RangeNotice";
@@ -42,7 +48,7 @@ const BlockEditorScreen = ({ route: { params } }) => {
   const { mode, block } = params;
   const plan = usePlan();
   const zone = plan.user.timeZone;
-  const { showDay } = useShownDay();
+  const { today, showDay } = useShownDay();
   const editor = useBlockDraft(plan, params);
   const { form, task, shown, draft, choose } = editor;
   const { errors } = form;
@@ -55,6 +61,18 @@ const BlockEditorScreen = ({ route: { params } }) => {
     error,
     onChange: (value) => choose({ [name]: value }),
   });
+
+  // Work that is done lies behind us, so a start that lies ahead moves back.
+  const handleDone = (done) => {
+    const began = plan.now - editor.slot.minutes * MINUTE;
+    choose({
+      done,
+      ...(draft.start > plan.now && {
+        date: dateAt(began, zone),
+        clock: clockAt(began, zone),
+      }),
+    });
+  };
 
   const handleSave = () => {
     const operation =
@@ -108,11 +126,12 @@ const BlockEditorScreen = ({ route: { params } }) => {
         usual={task && usualLengthOf(plan, task.id)}
         {...fieldOf("length", errors.minutes ?? errors.defaultMinutes)}
       />
-      {mode === "add" && draft.start <= plan.now && (
+      {mode === "add" && shown.date <= today && (
         <SwitchField
           label="Already done"
           hint="Log it as work that happened."
-          {...form.field("done")}
+          value={draft.done}
+          onChange={handleDone}
         />
       )}
       {range.status === "whole" ? (

@@ -3,7 +3,7 @@ import { dateText, momentText, timeText } from "./times";
 import { inlineTitleOf } from "./words";
 
 /** A move's two sides, such as `["07:00", "18:00"]`. */
-export const sidesOf = ({ type, from, to }, zone) => {
+const sidesOf = ({ type, from, to }, zone) => {
   if (type === "moveTime")
     return [timeText(from.start, zone), timeText(to.start, zone)];
   if (type === "moveDay")

@@ -12,6 +12,7 @@ import { highestFirst, isAbove, isBelow } from "./thresholds.js";
 const CUT = { aboveMinutes: 180, belowAdherence: 0.6 };
 const WHILE_TRYING_NEW_TIMES = { aboveMinutes: 240, days: 28 };
 const SHORTEST_CUT_BLOCK = 15;
+const LEAST_SHORTFALL = 0.1;
 
 /** Within the next six days, to one that has room and does not hold the task yet. */
 const toAnotherDay = (outlook, { block, current, currentTotal }, proposals) => {
@@ -49,10 +50,17 @@ const toAnotherDay = (outlook, { block, current, currentTotal }, proposals) => {
   );
 };
 
-/** By the day's excess, if that leaves a block worth doing. */
+/**
+ * By the day's excess, if that leaves a block worth doing. A day that is out of
+ * time gives up only what it must, or the half that a move needs to qualify.
+ */
 const shorter = (outlook, { block, current }) => {
-  const { planned, ceiling } = current.load;
-  const removed = Math.ceil((planned - ceiling) / 5 - 1e-9) * 5;
+  const { planned, ceiling, room, outOfTime } = current.load;
+  const excess = planned - ceiling;
+  const needed = outOfTime
+    ? Math.max(planned - room, Math.min(excess, block.minutes) / 2)
+    : excess;
+  const removed = Math.ceil(needed / 5 - 1e-9) * 5;
   const minutes = block.minutes - removed;
   return (
     minutes >= SHORTEST_CUT_BLOCK && {
@@ -128,9 +136,9 @@ const blocksAtRisk = (outlook, pattern, proposals) => {
         minutes: block.minutes,
       };
       const current = { ...option, load: loadOn(pattern.date) };
-      const atRisk =
-        block.minutes *
-        (CUT.belowAdherence - adherenceAround(history, option.hour));
+      const shortfall =
+        CUT.belowAdherence - adherenceAround(history, option.hour);
+      const atRisk = block.minutes * Math.max(shortfall, LEAST_SHORTFALL);
       return {
         pattern,
         block,

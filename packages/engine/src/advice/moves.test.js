@@ -285,6 +285,25 @@ describe("an overloaded day", () => {
     },
   );
 
+  test("that is out of time is cut for anyone, by no more than it needs", () => {
+    expect(cutsFor([300, 150], { failures: 0 })).toMatchObject([
+      { type: "shorten", from: { minutes: 300 }, to: { minutes: 150 } },
+    ]);
+  });
+
+  test.each([
+    [239, 0],
+    [240, 0],
+    [241, 1],
+  ])(
+    "while a new time is on trial, %i minutes gets %i cuts",
+    (minutes, count) => {
+      const trial = aPlan({ blocks: MORNINGS });
+      const { recommendations } = act(trial, "acceptMoves", advise(trial));
+      expect(cutsFor([minutes], { recommendations })).toHaveLength(count);
+    },
+  );
+
   test("gets one cut a day, and a drop is not a miss", () => {
     const plan = overloaded([100, 100, 100, 100], { user: REST_OF_WEEK_AWAY });
     const after = act(plan, "acceptMoves", advise(plan));

@@ -1,3 +1,4 @@
+import { blocksSince } from "../blocks/between.js";
 import { calendarOf } from "../blocks/freeTime.js";
 import { indexedById, memoized } from "../lists.js";
 import { DAY, addDays, datesBetween } from "../time/dates.js";
@@ -12,7 +13,7 @@ export const outlookOf = (wholePlan) => {
   const plan = {
     recommendations: [],
     ...wholePlan,
-    blocks: wholePlan.blocks.filter((block) => block.start >= earliest),
+    blocks: blocksSince(wholePlan.blocks, earliest),
   };
   const today = todayOf(plan);
   const history = historyOf(plan);

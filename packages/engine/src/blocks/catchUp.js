@@ -5,13 +5,19 @@ import { todayOf } from "../time/zones.js";
 import { isCounted, missedAt, statusAt } from "./status.js";
 
 const LONGEST_CATCH_UP = 28 * DAY;
+const OFFERED_FOR = 2 * DAY;
 
 /**
  * The blocks that became missed after `since` and by `until` without a word
  * from the person, as `{date, blocks}` for each day.
  */
 export const daysToCatchUp = ({ now, user, blocks }, { since, until }) => {
-  const from = Math.max(since, now - LONGEST_CATCH_UP);
+  // Someone who has used the app for days since a miss has let it stand.
+  const from = blocks.reduce(
+    (latest, { doneAt }) =>
+      doneAt < until - OFFERED_FOR ? Math.max(latest, doneAt) : latest,
+    Math.max(since, now - LONGEST_CATCH_UP),
+  );
   const unsettled = blocks.filter(
     (block) =>
       missedAt(block) > from &&

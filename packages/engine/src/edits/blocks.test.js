@@ -285,6 +285,16 @@ test("catching up lists what was missed without a word, and away spares days wit
     "10",
     "11",
   ]);
+  const carriedOn = aBlock("2027-01-08 22:00", {
+    status: "done",
+    doneAt: at("2027-01-08 23:00"),
+  });
+  expect(
+    daysToCatchUp(
+      { ...plan, blocks: [...blocks, carriedOn] },
+      { since: 0, until: plan.now },
+    ),
+  ).toEqual(days.slice(3));
   expect(rangesAway(plan, days)).toEqual([
     { from: "2027-01-06", to: "2027-01-07" },
     { from: "2027-01-09", to: "2027-01-10" },

@@ -1,6 +1,7 @@
 import { outcomesBetween, tallyOf } from "../advice/history.js";
 import { sortedBy } from "../lists.js";
 import { isLive } from "../records/versions.js";
+import { isWorkday } from "../schedule/workHours.js";
 import { addDays } from "../time/dates.js";
 import { hourAt, todayOf } from "../time/zones.js";
 
@@ -22,13 +23,22 @@ export const moveResults = (plan) => {
   if (!accepted.length) return [];
   const outcomes = outcomesBetween(plan, from, today);
 
-  const isResultOf = ({ move, taskId, date, decidedAt }, block) =>
-    move.type === "moveTime"
-      ? block.taskId === taskId &&
-        block.start >= decidedAt &&
-        hourAt(block.originalStart ?? block.start, zone) ===
-          hourAt(move.to.start, zone)
-      : block.planDate === date;
+  const isResultOf = (
+    { move, taskId, targetBlockId, scope, date, decidedAt },
+    block,
+  ) => {
+    if (move.type !== "moveTime") return block.planDate === date;
+    const otherKindOfDay =
+      isWorkday(plan.workSchedule, block.planDate) !==
+      isWorkday(plan.workSchedule, date);
+    return (
+      block.taskId === taskId &&
+      block.start >= decidedAt &&
+      !(targetBlockId && scope === "series" && otherKindOfDay) &&
+      hourAt(block.originalStart ?? block.start, zone) ===
+        hourAt(move.to.start, zone)
+    );
+  };
 
   return sortedBy(
     accepted,

@@ -48,7 +48,7 @@ const factors = listOf(
 );
 
 /** What a client may write, by kind of record. */
-export const SCHEMAS = {
+const SCHEMAS = {
   users: v.object({
     ...versioned,
     email: v.pipe(v.string(), v.maxLength(320)),

@@ -1,3 +1,4 @@
+import { blocksSince } from "../blocks/between.js";
 import { newBlock, placementOf } from "../blocks/placement.js";
 import { awaitsOutcome, endOf, isCounted } from "../blocks/status.js";
 import {
@@ -25,13 +26,25 @@ import {
 
 const lastStoredDate = (plan) => addDays(todayOf(plan), HORIZON_DAYS);
 
-/** The plan without the blocks that neither sit near nor came from `date` or later. */
+/**
+ * The plan without its blocks from well before `date`. One of those may be an
+ * occurrence that was moved into the past, which `isInThePast` looks for on demand.
+ */
 const fromDate = (plan, date) => {
   const earliest = Date.parse(date) - DAY;
-  const isRecent = ({ start, planDate, occurrenceDate }) =>
-    start >= earliest ||
-    (occurrenceDate !== planDate && occurrenceDate && occurrenceDate >= date);
-  return { ...plan, blocks: plan.blocks.filter(isRecent) };
+  let moved = null;
+  const isInThePast = (taskId, occurrenceDate) => {
+    moved ??= plan.blocks.filter(
+      (block) => block.start < earliest && (block.occurrenceDate ?? "") >= date,
+    );
+    return moved.some(
+      (block) =>
+        block.taskId === taskId &&
+        block.occurrenceDate === occurrenceDate &&
+        !followsSeries(block),
+    );
+  };
+  return { ...plan, blocks: blocksSince(plan.blocks, earliest), isInThePast };
 };
 
 /** Whether the app may still rewrite or remove an occurrence. */
@@ -130,7 +143,7 @@ const missingOccurrences = (plan, dates) => {
         start: instantAt(date, clock, user.timeZone),
         minutes: ruleOn(task, date).defaultMinutes,
       };
-      if (endOf(occurrence) <= now) continue;
+      if (endOf(occurrence) <= now || plan.isInThePast(task.id, date)) continue;
       if (!plan.plus && day.taken >= FREE_BLOCKS_PER_DAY) {
         notPlaced.push({ ...occurrence, date });
         continue;

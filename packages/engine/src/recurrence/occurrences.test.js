@@ -90,6 +90,16 @@ test("an occurrence edited to another day does not come back", () => {
   expect(daysOf(reconciled(after))).toEqual([11, 14, 15]);
 });
 
+test("an occurrence moved far into the past does not come back either", () => {
+  const plan = withSeries();
+  const after = act(plan, "moveBlock", {
+    block: on(plan, 13)[0],
+    start: at("2026-06-01 18:00"),
+    minutes: 60,
+  });
+  expect(on(reconciled(after), 13)).toEqual([]);
+});
+
 test("changing a series twice leaves one block today, and the past untouched", () => {
   let plan = {
     ...withSeries({}, { now: at("2027-01-10 08:00") }),

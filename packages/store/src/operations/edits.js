@@ -9,7 +9,7 @@ const operationFor =
   (input) =>
   (dispatch, getState, { now }) => {
     dispatch(deviceChanged({ now: now() }));
-    const { records } = getState();
+    const { records, preferences } = getState();
     const plan = selectPlan(getState());
     const changes = edit(plan, input);
     const refusal = refusalOf(plan, changes);
@@ -17,12 +17,10 @@ const operationFor =
 
     dispatch(saveRecords(changes));
     const generated = dispatch(reconcileOccurrences());
-    if (
-      generated.length ||
-      changes.blocks?.some(({ id }) => !records.blocks[id])
-    ) {
+    const addsBlocks =
+      generated.length || changes.blocks?.some(({ id }) => !records.blocks[id]);
+    if (addsBlocks && !preferences.askedForReminders)
       dispatch(askForReminders());
-    }
     return {
       saved: true,
       changes,

@@ -25,6 +25,7 @@ export const askForReminders =
   () =>
   async (dispatch, getState, { notifier }) => {
     if (getState().device.reminderPermission !== "undetermined") return;
+    dispatch(preferencesChanged({ askedForReminders: true }));
     await learnPermission(dispatch, notifier.requestPermission());
   };
 

@@ -5,6 +5,7 @@ const initialState = {
   declinedZone: null,
   declinedRetiming: null,
   caughtUpAt: 0,
+  askedForReminders: false,
   unconfirmedProof: null,
   answeredReminders: [],
 };

@@ -1,16 +1,12 @@
 import { Hint } from "@hourkept/ui";
 import MoveNotice from "./MoveNotice";
 
-/** `moves` is `{own, shared}`: a pattern's moves, and whether another card's answers it too. */
-const PatternMoves = ({ moves: { own, shared } }) =>
+/** A pattern's `own` moves or, with none, the `note` that says why. */
+const PatternMoves = ({ moves: { own, note } }) =>
   own.length ? (
     own.map((move) => <MoveNotice key={move.id} recommendation={move} />)
   ) : (
-    <Hint>
-      {shared
-        ? "A move above helps with this too."
-        : "No move qualifies right now."}
-    </Hint>
+    <Hint>{note}</Hint>
   );
 
 export default PatternMoves;

@@ -2,6 +2,7 @@ import {
   WINDOW_DAYS,
   daysUntilPatterns,
   hourAt,
+  isLive,
   moveResults,
   receiptsBetween,
   todayOf,
@@ -29,16 +30,27 @@ const patternItems = (plan) => {
     ];
 
   const { patterns, recommendations } = adviceFor(plan);
+  const accepted = plan.recommendations.filter(
+    (each) => each.state === "accepted" && isLive(each),
+  );
+  const noteFor = (pattern) => {
+    const answers = ({ kind, move, taskId }) =>
+      move.type === "moveTime" &&
+      (pattern.id === kind ||
+        taskId === pattern.taskId ||
+        hourAt(move.from.start, plan.user.timeZone) === pattern.hour);
+    if (recommendations.some(answers))
+      return "A move above helps with this too.";
+    const fading = pattern.kind !== "repeatMiss" && accepted.some(answers);
+    return fading
+      ? "You've made a move for this, and no other qualifies."
+      : "No move qualifies right now.";
+  };
   const movesFor = (group) => ({
     own: recommendations.filter(({ patternId }) =>
       group.some(({ id }) => id === patternId),
     ),
-    shared: recommendations.some(
-      ({ move, taskId }) =>
-        move.type === "moveTime" &&
-        (taskId === group[0].taskId ||
-          hourAt(move.from.start, plan.user.timeZone) === group[0].hour),
-    ),
+    note: noteFor(group[0]),
   });
   const overloads = patterns.filter(({ kind }) => kind === "overload");
   const cards = patterns

@@ -36,13 +36,12 @@ const PlanSection = ({ plan }) => {
             onPress={() => openSheet("Paywall")}
           />
         )}
-        {Boolean(entitlement) && (
-          <ListRow
-            icon="card-outline"
-            title="Manage subscription"
-            onPress={() => Linking.openURL(APP_STORE.subscriptionsUrl)}
-          />
-        )}
+
+        <ListRow
+          icon="card-outline"
+          title="Manage subscription"
+          onPress={() => Linking.openURL(APP_STORE.subscriptionsUrl)}
+        />
         <ListRow
           icon="refresh-outline"
           title="Restore purchases"

@@ -8,10 +8,11 @@ import {
   Touchable,
   themedStyles,
 } from "@hourkept/ui";
-import { memo, useCallback } from "react";
+import { memo } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
+import useLatestCallback from "use-latest-callback";
 import { useEdit } from "../../hooks/useEdit";
 import { useTask } from "../../hooks/usePlan";
 import { openSheet } from "../../navigation/navigationRef";
@@ -54,24 +55,17 @@ const BlockCard = ({
   const badge = STATUSES[status];
   const takesOutcome = status !== "rescheduled" && status !== "notPlaced";
 
-  const record = useCallback(
-    (outcome) => edit(...outcomeEdit([block], outcome)),
-    [edit, block],
+  const record = (outcome) => edit(...outcomeEdit([block], outcome));
+  const onSwipe = useLatestCallback((direction) =>
+    record(direction > 0 ? "done" : "skipped"),
   );
-  const onSwipe = useCallback(
-    (direction) => record(direction > 0 ? "done" : "skipped"),
-    [record],
-  );
-  const onDrag = useCallback(
-    (minutes) => {
-      const start = block.start + minutes * MINUTE;
-      edit(
-        operations.moveBlock({ block, start, minutes: block.minutes }),
-        `Moved to ${timeText(start, zone)}`,
-      );
-    },
-    [edit, block, zone],
-  );
+  const onDrag = useLatestCallback((minutes) => {
+    const start = block.start + minutes * MINUTE;
+    edit(
+      operations.moveBlock({ block, start, minutes: block.minutes }),
+      `Moved to ${timeText(start, zone)}`,
+    );
+  });
   const { gesture, motion, doing, gestured } = useCardGestures({
     enabled: takesOutcome,
     hourHeight: scale.hourHeight,

@@ -2,6 +2,7 @@ import {
   HOUR,
   actualSpanOf,
   daySpan,
+  groupedBy,
   instantAt,
   todayOf,
   wakingHoursOf,
@@ -42,6 +43,10 @@ const Timeline = ({ plan, date, blocks, request }) => {
   const { day, gutter, yOf } = scale;
 
   const cards = layOut(blocks, scale);
+  // Keyed by task, so that turning the day reuses a routine's cards and their gestures.
+  const byTask = groupedBy(blocks, ({ taskId }) => taskId);
+  const keyOf = (block) =>
+    `${block.taskId}/${byTask.get(block.taskId).indexOf(block)}`;
   const room = Math.min(screen.width, COLUMN.maxWidth) - gutter - SPACE.xs;
   const widthOf = ({ columns }) => Math.max(room / columns, NARROWEST_CARD);
   const widest = Math.max(
@@ -93,7 +98,7 @@ const Timeline = ({ plan, date, blocks, request }) => {
           )}
           {cards.map((card) => (
             <BlockCard
-              key={card.block.id}
+              key={keyOf(card.block)}
               block={card.block}
               status={shownStatusOf(card.block, now)}
               zone={zone}
@@ -130,7 +135,7 @@ const useStyles = themedStyles(({ colors }) => ({
     width: 10,
     height: 10,
     top: -4,
-    left: -10,
+    left: -7,
     borderRadius: 5,
     backgroundColor: colors.danger,
   },

@@ -1,4 +1,5 @@
 export { advise } from "./advice/advise.js";
+export { isAccepted } from "./advice/decisions.js";
 export { hintsFor } from "./advice/bestTimes.js";
 export {
   WINDOW_DAYS,

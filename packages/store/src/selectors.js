@@ -12,8 +12,7 @@ export const selectNow = (state) => state.device.now;
 
 export const selectAccount = (state) => state.session.account;
 
-const selectUser = (state) =>
-  state.records.users[selectAccount(state)?.uid];
+const selectUser = (state) => state.records.users[selectAccount(state)?.uid];
 
 export const selectZone = (state) => selectUser(state)?.timeZone ?? "UTC";
 

@@ -1,16 +1,13 @@
 import { sortedBy } from "../lists.js";
-import { isLive } from "../records/versions.js";
-import { DAY, addDays, datesBetween } from "../time/dates.js";
+import { addDays, datesBetween } from "../time/dates.js";
 import { hourAt } from "../time/zones.js";
 import { fits } from "./fit.js";
-import { plannedMinutesOf } from "./load.js";
+import { STRUGGLING_BELOW, mayCut, mayLeave } from "./loadGuards.js";
 import { adherenceAround } from "./luck.js";
 import { gainsEnough } from "./score.js";
 import { mayMoveBlock, rankedTargets } from "./targets.js";
-import { highestFirst, isAbove, isBelow } from "./thresholds.js";
+import { highestFirst, isAbove } from "./thresholds.js";
 
-const CUT = { aboveMinutes: 180, belowAdherence: 0.6 };
-const WHILE_TRYING_NEW_TIMES = { aboveMinutes: 240, days: 28 };
 const SHORTEST_CUT_BLOCK = 15;
 const LEAST_SHORTFALL = 0.1;
 
@@ -77,50 +74,6 @@ const dropped = (outlook, { block, current }) => ({
   slots: [],
 });
 
-/** On a long day, or on one that the routine alone would not overload. */
-const oneOffToAnotherDay = (outlook, trouble, proposals) => {
-  const { date, planned, ceiling } = trouble.current.load;
-  const routine = plannedMinutesOf(
-    outlook.blocksOn(date).filter((block) => block.occurrenceDate),
-  );
-  const helps = planned > CUT.aboveMinutes || !isAbove(routine, ceiling);
-  return (
-    helps &&
-    !trouble.block.occurrenceDate &&
-    toAnotherDay(outlook, trouble, proposals)
-  );
-};
-
-/**
- * Cuts lower the median, which invites more cuts. So a day that is only over the
- * median gets one, and only when it is long and the person is struggling. A new
- * time may yet cure the struggle, so while one is on trial the day must be longer.
- */
-const mayCut = ({ plan, history }, { date, planned, room, outOfTime }) => {
-  if (outOfTime) return true;
-  const accepted = plan.recommendations.filter(
-    (each) => each.state === "accepted" && isLive(each),
-  );
-  // A cut that the day needed to fit its free time is not this one.
-  const cutAlready = accepted.some(
-    ({ date: cutDate, move: { type, from, to } }) =>
-      cutDate === date &&
-      (type === "shorten" || type === "drop") &&
-      !isAbove(planned + from.minutes - (to?.minutes ?? 0), room),
-  );
-  const trying = accepted.some(
-    ({ move, decidedAt }) =>
-      move.type === "moveTime" &&
-      decidedAt > plan.now - WHILE_TRYING_NEW_TIMES.days * DAY,
-  );
-  const { done, total } = history.overall;
-  return (
-    planned > (trying ? WHILE_TRYING_NEW_TIMES : CUT).aboveMinutes &&
-    isBelow(done / total, CUT.belowAdherence) &&
-    !cutAlready
-  );
-};
-
 /** An overloaded day's movable blocks, the long and unlikely ones first. */
 const blocksAtRisk = (outlook, pattern, proposals) => {
   const { plan, history, tasks, blocksOn, loadOn, totalOf } = outlook;
@@ -137,7 +90,7 @@ const blocksAtRisk = (outlook, pattern, proposals) => {
       };
       const current = { ...option, load: loadOn(pattern.date) };
       const shortfall =
-        CUT.belowAdherence - adherenceAround(history, option.hour);
+        STRUGGLING_BELOW - adherenceAround(history, option.hour);
       const atRisk = block.minutes * Math.max(shortfall, LEAST_SHORTFALL);
       return {
         pattern,
@@ -157,12 +110,13 @@ const blocksAtRisk = (outlook, pattern, proposals) => {
 };
 
 const firstMove = (outlook, pattern, proposals) => {
-  const troubles = blocksAtRisk(outlook, pattern, proposals);
-  // A routine that needs no cut is left on its days too.
-  const moves = mayCut(outlook, pattern)
+  const cuts = mayCut(outlook, pattern);
+  const troubles = blocksAtRisk(outlook, pattern, proposals).filter(
+    ({ block }) => cuts || mayLeave(outlook, pattern, block),
+  );
+  for (const moveOf of cuts
     ? [toAnotherDay, shorter, dropped]
-    : [oneOffToAnotherDay];
-  for (const moveOf of moves) {
+    : [toAnotherDay]) {
     for (const trouble of troubles) {
       const move = moveOf(outlook, trouble, proposals);
       if (move) return { ...trouble, ...move };

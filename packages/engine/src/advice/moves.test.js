@@ -117,6 +117,27 @@ test("three misses in five bring no move for someone who nearly always finishes"
   });
 });
 
+test.each([
+  [11, "07:00"],
+  [12, "21:00"],
+  [13, "21:00"],
+])(
+  "from 20 blocks on, an hour among bad ones is passed over: with %i misses at noon the move is to %s",
+  (misses, target) => {
+    const plan = aPlan({
+      workSchedule: aSchedule({
+        days: weekOfShifts([0, 1, 2, 3, 4], "09:00", "21:00"),
+      }),
+      blocks: [
+        ...pastBlocks("22:00", "mmmm"),
+        ...pastBlocks("21:00", "ddmm", { taskId: "read" }),
+        ...pastBlocks("12:00", "m".repeat(misses), { taskId: "walk" }),
+      ],
+    });
+    expect(movesIn(plan).map(targetOf)).toEqual([target]);
+  },
+);
+
 describe("accepting a time move", () => {
   test("changes the series on workdays, and leaves days off", () => {
     const plan = withSeries();

@@ -1,5 +1,5 @@
 import { groupedBy, sortedBy } from "../lists.js";
-import { isLive } from "../records/versions.js";
+import { isAccepted } from "./decisions.js";
 import { isActive } from "../recurrence/rules.js";
 import { isWorkday } from "../schedule/workHours.js";
 import { tallyOf } from "./history.js";
@@ -60,10 +60,9 @@ const repeatMisses = (plan, history) => {
   const movesByTask = groupedBy(
     plan.recommendations.filter(
       (each) =>
-        each.state === "accepted" &&
+        isAccepted(each) &&
         each.move.type === "moveTime" &&
-        each.scope !== "once" &&
-        isLive(each),
+        each.scope !== "once",
     ),
     ({ taskId }) => taskId,
   );

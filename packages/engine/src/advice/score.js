@@ -5,7 +5,7 @@ import { highestFirst, isBelow } from "./thresholds.js";
 import { factorBases } from "./wording.js";
 
 export const MIN_GAIN = 0.15;
-const ENOUGH_BLOCKS = 4;
+export const ENOUGH_BLOCKS = 4;
 export const UNTRIED_HOUR = 0.6;
 const FACTORS = [
   { name: "Slot adherence", weight: 0.5 },
@@ -85,7 +85,7 @@ export const scorerOf = ({ hours, ofTask }) => {
     }));
   };
 
-  return { slotValues, totalOf, factorsOf };
+  return { totalOf, factorsOf };
 };
 
 export const gainsEnough = (total, currentTotal) =>

@@ -92,7 +92,7 @@ export const proposeTimeMoves = (outlook, patterns, proposals) => {
     const target = rankedTargets(outlook, current, from.planDate).find(
       ({ start, total, hour }) =>
         gainsEnough(total, currentTotal) &&
-        !isFluke(outlook, hour, current.hour) &&
+        !isFluke(outlook.history, hour, current.hour) &&
         fits(outlook, block, { start, minutes: from.minutes }, followers) &&
         slotsAt(start).every(proposals.isUnclaimed),
     );

@@ -1,6 +1,6 @@
 import { outcomesBetween, tallyOf } from "../advice/history.js";
 import { sortedBy } from "../lists.js";
-import { isLive } from "../records/versions.js";
+import { isAccepted } from "../advice/decisions.js";
 import { isWorkday } from "../schedule/workHours.js";
 import { addDays } from "../time/dates.js";
 import { hourAt, todayOf } from "../time/zones.js";
@@ -18,7 +18,7 @@ export const moveResults = (plan) => {
   const today = todayOf(plan);
   const from = addDays(today, -RESULT_DAYS);
   const accepted = plan.recommendations.filter(
-    (each) => each.state === "accepted" && each.date >= from && isLive(each),
+    (each) => isAccepted(each) && each.date >= from,
   );
   if (!accepted.length) return [];
   const outcomes = outcomesBetween(plan, from, today);

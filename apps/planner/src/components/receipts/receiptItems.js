@@ -2,7 +2,7 @@ import {
   WINDOW_DAYS,
   daysUntilPatterns,
   hourAt,
-  isLive,
+  isAccepted,
   moveResults,
   receiptsBetween,
   todayOf,
@@ -30,9 +30,7 @@ const patternItems = (plan) => {
     ];
 
   const { patterns, recommendations } = adviceFor(plan);
-  const accepted = plan.recommendations.filter(
-    (each) => each.state === "accepted" && isLive(each),
-  );
+  const accepted = plan.recommendations.filter(isAccepted);
   const noteFor = (pattern) => {
     const answers = ({ kind, move, taskId }) =>
       move.type === "moveTime" &&

@@ -212,6 +212,20 @@ test("a cached recap is stored, and follows a correction made on any device", as
   ]).toMatchObject([{ completionPct: 0 }, { completionPct: 0 }]);
 });
 
+test("a cached recap outlives its months on the phone, but not a correction to them", async () => {
+  const WEEK = "2026-06-01";
+  const old = aBlock(`${WEEK} 09:00`, { status: "done" });
+  const { addDevice } = startWorld({ blocks: [old] });
+  const [first, second] = [await addDevice(), await addDevice()];
+  await Promise.all([first.dispatch(loadRange(WEEK, WEEK)), settle()]);
+  first.dispatch(cacheRecap(WEEK));
+  await restart(first);
+  expect(first.state().records.recaps[WEEK].completionPct).toBe(100);
+  second.edit("setOutcome", { blocks: [old], status: "skipped" });
+  await settle();
+  expect(first.state().records.recaps).toEqual({});
+});
+
 test("version 1 storage, frozen as released, opens whole", async () => {
   const { server } = startWorld();
   const device = createDevice(server, {

@@ -54,16 +54,18 @@ const stillHolds = (
 };
 
 /** Workdays and days off keep separate times, unless the series has only one kind. */
-const timesWith = (plan, task, date, clock) => {
+const timesWith = (plan, task, block, clock) => {
+  const date = block.planDate;
   const workday = isWorkday(plan.workSchedule, date);
   const hasBothKinds = nextDates(plan, task, 14).some(
     (other) => isWorkday(plan.workSchedule, other) !== workday,
   );
   if (!hasBothKinds) return { startTime: clock, dayOffStartTime: null };
-  const { startTime, dayOffStartTime } = ruleOn(task, date);
+  const rule = ruleOn(task, date);
+  const startTime = rule.startTime ?? clockAt(block.start, plan.user.timeZone);
   return workday
-    ? { startTime: clock, dayOffStartTime: dayOffStartTime ?? startTime }
-    : { dayOffStartTime: clock };
+    ? { startTime: clock, dayOffStartTime: rule.dayOffStartTime ?? startTime }
+    : { startTime, dayOffStartTime: clock };
 };
 
 const onlyThisBlock = (plan, block, to) =>
@@ -76,7 +78,7 @@ const onlyThisBlock = (plan, block, to) =>
 
 const wholeSeriesMoved = (plan, task, block, to) => {
   const zone = plan.user.timeZone;
-  const times = timesWith(plan, task, block.planDate, clockAt(to.start, zone));
+  const times = timesWith(plan, task, block, clockAt(to.start, zone));
   const tasks = [changedFrom(plan, task, block.planDate, times)];
   const movesWithSeries =
     followsSeries(block) && (block.timeZone ?? zone) === zone;

@@ -108,7 +108,11 @@ const missingOccurrences = (plan, dates) => {
     plan.blocks.filter(isCounted),
     (block) => block.planDate,
   );
-  const occurrences = groupedBy(plan.blocks, (block) => block.occurrenceDate);
+  const occurrences = groupedBy(
+    plan.blocks,
+    (block) =>
+      block.occurrenceDate ?? (block.origin === "recurrence" && block.planDate),
+  );
   const blocks = [];
   const notPlaced = [];
 

@@ -48,12 +48,6 @@ const recapsTouchedBy = ({ records }, { users, schedules, blocks = [] }) => {
   });
 };
 
-const putRecords = (action) => (dispatch, getState) => {
-  const outdated = recapsTouchedBy(getState(), action.payload);
-  dispatch(action);
-  for (const weekStart of outdated) dispatch(cacheRecap(weekStart));
-};
-
 /** Stores changes and queues them, signed with the id that breaks a tie. */
 export const saveRecords =
   (changes) =>
@@ -62,8 +56,10 @@ export const saveRecords =
       kind,
       records.map((record) => ({ ...record, writerId })),
     ]);
+    const outdated = recapsTouchedBy(getState(), changes);
     dispatch(noteFirstDate(changes.blocks ?? []));
-    dispatch(putRecords(recordsEdited(Object.fromEntries(signed))));
+    dispatch(recordsEdited(Object.fromEntries(signed)));
+    for (const weekStart of outdated) dispatch(cacheRecap(weekStart));
   };
 
 /** Caches a finished week's recap, or drops it if its blocks are not all here. */
@@ -131,8 +127,12 @@ export const receiveRecords = (kind, records) => (dispatch, getState) => {
     .filter((record) => state.queue[queueKey(kind, record.id)])
     .filter((record) => !isNewer(state.records[kind][record.id], record))
     .map(({ id }) => queueKey(kind, id));
+  // A block from a month that the phone does not keep still outdates that month's recaps.
+  const unknown = records.filter(({ id }) => !state.records[kind][id]);
+  const outdated = recapsTouchedBy(state, { [kind]: [...adopted, ...unknown] });
   if (kind === "blocks") dispatch(noteFirstDate(records));
-  if (adopted.length) dispatch(putRecords(recordsAdopted({ [kind]: adopted })));
+  if (adopted.length) dispatch(recordsAdopted({ [kind]: adopted }));
   if (settled.length) dispatch(recordsSettled(settled));
+  for (const weekStart of outdated) dispatch(cacheRecap(weekStart));
   return adopted;
 };

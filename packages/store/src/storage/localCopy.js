@@ -78,10 +78,15 @@ export const createLocalCopy = (storage) => {
     // Full storage must not keep the app shut; the next save reports it.
     if (damaged?.text)
       await put(prefix + SET_ASIDE, damaged.text).catch(() => {});
-    // With its cursors forgotten, the phone pulls again whatever it lost.
+    // With its cursors forgotten, the phone pulls again whatever it lost. It
+    // may miss corrections to older months that way, so their recaps go too.
     const whole = !damaged && index.shards?.every((name) => stored.has(name));
     return {
-      ...gathered(shards.filter(({ records }) => records)),
+      ...gathered(
+        shards.filter(
+          ({ records, kind }) => records && (whole || kind !== "recaps"),
+        ),
+      ),
       progress: whole ? index.progress : {},
       preferences: index.preferences,
     };

@@ -6,7 +6,7 @@ import { DAY } from "../time/dates.js";
 import { clockAt, hourAt, instantAt } from "../time/zones.js";
 import { fits, followersAt, followersOf } from "./fit.js";
 import { scoredStart } from "./history.js";
-import { isBadLuck, isFluke } from "./luck.js";
+import { isBadLuck, worthOffering } from "./luck.js";
 import { MORNING_ENDS_AT } from "./patterns.js";
 import { gainsEnough } from "./score.js";
 import { mayMoveBlock, mayMoveTask, rankedTargets } from "./targets.js";
@@ -89,12 +89,17 @@ export const proposeTimeMoves = (outlook, patterns, proposals) => {
       { start, minutes: from.minutes },
       ...followersAt(outlook, followers, start),
     ];
-    const target = rankedTargets(outlook, current, from.planDate).find(
-      ({ start, total, hour }) =>
+    const qualifying = rankedTargets(outlook, current, from.planDate).filter(
+      ({ start, total }) =>
         gainsEnough(total, currentTotal) &&
-        !isFluke(outlook.history, hour, current.hour) &&
         fits(outlook, block, { start, minutes: from.minutes }, followers) &&
         slotsAt(start).every(proposals.isUnclaimed),
+    );
+    const [target] = worthOffering(
+      outlook,
+      qualifying,
+      from.planDate,
+      current.hour,
     );
     if (!target) continue;
     proposals.add({

@@ -7,6 +7,7 @@ export const ROOT = fileURLToPath(new URL("../..", import.meta.url));
 const LOCAL_ONLY = {
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",
+  EXPO_UNSTABLE_HEADLESS: "1",
   METADATA_SERVER_DETECTION: "none",
   NO_UPDATE_NOTIFIER: "1",
 };

@@ -77,7 +77,7 @@ test("days and weeks that are not on the phone load when they are asked for", as
   await phone.goTo("Receipts");
   for (let month = 12; month >= 9; month -= 1)
     await phone.tap("Show earlier days");
-  await expectShown(phone.button(/^Tue 29\sSep 100%/));
+  await expectShown(phone.button(/^Tue 29\sSep\s2026 100%/));
   await phone.tap(/^Weekly recap/);
   for (let week = 0; week < 15; week += 1) await phone.tap("Previous week");
   await expectShown(phone.text("1 of 1 block done"));

@@ -3,7 +3,7 @@ export * from "./interfaces.js";
 export { operations } from "./operations/edits.js";
 export { loadRange } from "./operations/history.js";
 export * from "./operations/ownData.js";
-export { cacheRecap } from "./operations/records.js";
+export { cacheRecap } from "./operations/recaps.js";
 export { askForReminders, listenToReminders } from "./operations/reminders.js";
 export {
   cameToForeground,

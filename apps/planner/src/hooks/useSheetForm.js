@@ -5,7 +5,7 @@ import { useClosingEdit } from "./useClosingEdit";
 import { useFields } from "./useFields";
 
 /** A form in a sheet. It saves once, and asks before any way of leaving drops a change. */
-export const useSheetForm = (initialValues) => {
+export const useSheetForm = (initialValues, { scrolls } = {}) => {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const fields = useFields(initialValues);
@@ -24,8 +24,8 @@ export const useSheetForm = (initialValues) => {
 
   const onErrors = (errors) => {
     fields.setErrors(errors);
-    // The field may be scrolled out of sight.
-    warnWithToast("Not saved yet. Check the field marked in red.");
+    // The field may be out of sight.
+    if (scrolls) warnWithToast("Not saved yet. Check the field marked in red.");
   };
   return {
     ...fields,

@@ -36,7 +36,9 @@ const TaskEditorScreen = ({ route }) => {
   const task = useTask(taskId);
   const confirm = useConfirm();
   const [id] = useState(() => taskId ?? randomUUID());
-  const form = useSheetForm(() => formValuesOf(todayOf(plan), task));
+  const form = useSheetForm(() => formValuesOf(todayOf(plan), task), {
+    scrolls: true,
+  });
   const { values, field, submit } = form;
   const draft = {
     id,

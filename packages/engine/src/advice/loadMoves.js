@@ -114,9 +114,8 @@ const firstMove = (outlook, pattern, proposals) => {
   const troubles = blocksAtRisk(outlook, pattern, proposals).filter(
     ({ block }) => cuts || mayLeave(outlook, pattern, block),
   );
-  for (const moveOf of cuts
-    ? [toAnotherDay, shorter, dropped]
-    : [toAnotherDay]) {
+  const moves = cuts ? [toAnotherDay, shorter, dropped] : [toAnotherDay];
+  for (const moveOf of moves) {
     for (const trouble of troubles) {
       const move = moveOf(outlook, trouble, proposals);
       if (move) return { ...trouble, ...move };

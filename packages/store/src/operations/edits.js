@@ -1,7 +1,7 @@
 import { edits, refusalOf, undoStepsFor } from "@hourkept/engine";
 import { selectPlan } from "../selectors.js";
 import { deviceChanged } from "../slices/device.js";
-import { reconcileOccurrences, saveRecords } from "./records.js";
+import { reconcileOccurrences, saveRecords } from "./save.js";
 import { askForReminders } from "./reminders.js";
 
 const operationFor =

@@ -1,7 +1,7 @@
 import { DATE_FIELDS, monthsBetween, nextMonth } from "../months.js";
 import { selectAccount, selectLive, selectMonthStatus } from "../selectors.js";
 import { monthChanged } from "../slices/progress.js";
-import { receiveRecords } from "./records.js";
+import { receiveRecords } from "./receive.js";
 
 /** Pulls the dated records from one month up to, but without, the month `until`. */
 export const pullMonths =

@@ -6,7 +6,8 @@ import {
 } from "../selectors.js";
 import { sendRecord } from "../sync/sendRecord.js";
 import { failure, withTimeout } from "../timing.js";
-import { receiveRecords, reconcileOccurrences } from "./records.js";
+import { receiveRecords } from "./receive.js";
+import { reconcileOccurrences } from "./save.js";
 
 // The rules may look up 20 documents for one batch, and look up one for each write.
 const BATCH_SIZE = 20;

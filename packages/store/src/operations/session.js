@@ -3,7 +3,7 @@ import { deviceChanged } from "../slices/device.js";
 import { accountClosed, accountOpened } from "../slices/events.js";
 import { authChanged } from "../slices/session.js";
 import { withTimeout } from "../timing.js";
-import { reconcileOccurrences } from "./records.js";
+import { reconcileOccurrences } from "./save.js";
 import { checkReminderPermission } from "./reminders.js";
 
 const AUTH_TIMEOUT = 15_000;

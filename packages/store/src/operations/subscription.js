@@ -1,7 +1,7 @@
 import { selectAccount, selectPlus } from "../selectors.js";
 import { preferencesChanged } from "../slices/preferences.js";
 import { failure, withTimeout } from "../timing.js";
-import { receiveRecords } from "./records.js";
+import { receiveRecords } from "./receive.js";
 import { saveLocally } from "./session.js";
 
 const STORE_TIMEOUT = 15_000;

@@ -1,3 +1,4 @@
+import { isLive } from "@hourkept/engine";
 import { createSlice } from "@reduxjs/toolkit";
 import { accountClosed, accountOpened } from "./events.js";
 
@@ -29,8 +30,10 @@ const slice = createSlice({
     monthChanged: (state, { payload: { month, status } }) => {
       state.months[month] = status;
     },
-    firstDateFound: (state, { payload: date }) => {
-      state.firstDate = date;
+    blocksSeen: (state, { payload: blocks }) => {
+      const dates = blocks.filter(isLive).map((block) => block.planDate);
+      state.firstDate =
+        [state.firstDate, ...dates].filter(Boolean).sort()[0] ?? null;
     },
   },
   extraReducers: (builder) =>
@@ -49,5 +52,5 @@ export const {
   recentMonthsPulled,
   profileChecked,
   monthChanged,
-  firstDateFound,
+  blocksSeen,
 } = slice.actions;

@@ -1,14 +1,12 @@
 import { followsSeries } from "@hourkept/engine";
 import { DATE_FIELDS, firstKeptMonth } from "../months.js";
 import { pullMonths } from "../operations/history.js";
-import {
-  noteFirstDate,
-  receiveRecords,
-  reconcileOccurrences,
-} from "../operations/records.js";
+import { receiveRecords } from "../operations/receive.js";
+import { reconcileOccurrences } from "../operations/save.js";
 import { forgetDeletedAccount } from "../operations/session.js";
 import { selectNow } from "../selectors.js";
 import {
+  blocksSeen,
   cursorMoved,
   profileChecked,
   recentMonthsPulled,
@@ -67,7 +65,7 @@ export const startPuller = (
         dispatch(pullMonths(keptFrom, wholeFrom)),
       ]);
       if (stopped) return;
-      dispatch(noteFirstDate(first));
+      dispatch(blocksSeen(first));
       dispatch(recentMonthsPulled(keptFrom));
     }
     dispatch(profileChecked());

@@ -1,5 +1,6 @@
 import { isNewer } from "@hourkept/engine";
-import { receiveRecords, reconcileOccurrences } from "../operations/records.js";
+import { receiveRecords } from "../operations/receive.js";
+import { reconcileOccurrences } from "../operations/save.js";
 import { selectLive } from "../selectors.js";
 import { deviceChanged } from "../slices/device.js";
 import { recordRefused, recordsSettled } from "../slices/queue.js";

@@ -1,5 +1,5 @@
 import { MINUTE } from "@hourkept/engine";
-import { reconcileOccurrences } from "../operations/records.js";
+import { reconcileOccurrences } from "../operations/save.js";
 import { deviceChanged } from "../slices/device.js";
 
 /** Moves the state's clock on each minute, and with it today and what is missed. */

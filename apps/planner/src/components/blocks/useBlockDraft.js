@@ -48,7 +48,9 @@ const suggestedClock = (plan, hints, task, date, minutes) => {
 
 /** The Block Editor's form, and the `draft` that its fields and its typed line add up to. */
 export const useBlockDraft = (plan, params) => {
-  const form = useSheetForm(() => initialValues(plan, params));
+  const form = useSheetForm(() => initialValues(plan, params), {
+    scrolls: true,
+  });
   const { values, initial } = form;
   const typedLine = useTypedLine();
 

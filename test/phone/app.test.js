@@ -1,5 +1,4 @@
 import { TODAY, aBlock, aPlan, aUser, at } from "@hourkept/engine/testing";
-import { signIn } from "@hourkept/store";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { getCalendars } from "expo-localization";
 import { AppState, DeviceEventEmitter, Platform } from "react-native";
@@ -25,8 +24,7 @@ const openApp = async (fields) => {
   const server = createMemoryServer();
   server.seed("user", plan);
   const device = createDevice(server);
-  await jest.advanceTimersByTimeAsync(0);
-  await device.dispatch(signIn({ email: "user" }));
+  await device.signIn("user");
   render(
     <GestureHandlerRootView>
       <Provider store={device.store}>

@@ -5,6 +5,7 @@ import {
   operations,
   selectLive,
   selectPlan,
+  signIn,
 } from "@hourkept/store";
 import { createFakeBilling } from "../../dev/fakes/fakeBilling.js";
 import { createFakeNotifier } from "../../dev/fakes/fakeNotifier.js";
@@ -44,6 +45,10 @@ export const createDevice = (
     setOnline: (online) => {
       device.network.up = online;
       device.dispatch(deviceChanged({ online }));
+    },
+    signIn: async (email, password) => {
+      await device.until((state) => !state.session.starting);
+      await device.dispatch(signIn({ email, password }));
     },
     kill: () => device.store?.stop(),
     restart: () => {

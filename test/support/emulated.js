@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { aPlan } from "@hourkept/engine/testing";
 import { connectToFirebase } from "@hourkept/services";
-import { signIn } from "@hourkept/store";
 import { DEMO_PROJECT } from "../../dev/project.js";
 import { PASSWORD, adminOf, createAccount } from "../../dev/seeds/admin.js";
 import { createDevice, isSynced } from "./device.js";
@@ -66,8 +65,7 @@ export const emulatedDevice = async (account, options) => {
   const connection = await connectAs(account);
   const device = createDevice({ connect: () => connection }, options);
   closers.push(device.kill);
-  await device.until((state) => !state.session.starting);
-  await device.dispatch(signIn({ email: account.email, password: PASSWORD }));
+  await device.signIn(account.email, PASSWORD);
   await device.until(isSynced);
   return device;
 };

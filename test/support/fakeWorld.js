@@ -1,5 +1,4 @@
 import { aPlan, at } from "@hourkept/engine/testing";
-import { signIn } from "@hourkept/store";
 import { createDevice } from "./device.js";
 import { createMemoryServer } from "./memoryServer.js";
 
@@ -21,8 +20,7 @@ export const startWorld = (fields) => {
     onServer: (kind) => server.recordsOf(UID, kind),
     addDevice: async (options) => {
       const device = createDevice(server, options);
-      await jest.advanceTimersByTimeAsync(0);
-      await device.dispatch(signIn({ email: UID }));
+      await device.signIn(UID);
       await settle();
       return device;
     },

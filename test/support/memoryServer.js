@@ -15,7 +15,7 @@ const failure = (reason) => Object.assign(new Error(reason), { reason });
 export const createMemoryServer = () => {
   const trees = new Map();
   const watchers = new Set();
-  const counts = { reads: 0, writes: 0 };
+  const counts = { reads: 0, writes: 0, blockWrites: 0 };
   let clock = 0;
 
   const folder = (uid, kind) => {
@@ -30,6 +30,7 @@ export const createMemoryServer = () => {
   const put = (uid, kind, record) => {
     const entry = { record, syncedAt: (clock += 1) };
     folder(uid, kind).set(record.id, entry);
+    if (kind === "blocks") counts.blockWrites += 1;
     for (const watcher of watchers) {
       if (watcher.uid === uid && watcher.kind === kind) watcher.tell([entry]);
     }

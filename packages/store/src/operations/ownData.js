@@ -1,16 +1,14 @@
-import { indexedById, isNewer } from "@hourkept/engine";
+import { chunksOf, indexedById, isNewer } from "@hourkept/engine";
 import {
   selectAccount,
   selectLive,
   selectUnkeptFirstDate,
 } from "../selectors.js";
-import { sendRecord } from "../sync/sendRecord.js";
+import { BATCH_SIZE, sendBatch } from "../sync/sendBatch.js";
 import { failure, withTimeout } from "../timing.js";
 import { receiveRecords } from "./receive.js";
 import { reconcileOccurrences } from "./save.js";
 
-// The rules may look up 20 documents for one batch, and look up one for each write.
-const BATCH_SIZE = 20;
 const BATCHES_AT_ONCE = 10;
 const STEP_TIMEOUT = 60_000;
 
@@ -73,26 +71,12 @@ export const previewRestore =
     return { steps: restoreSteps(backup, account, now()) };
   };
 
-const chunksOf = (items, size) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
-
 /** Uploads a batch, and returns the records as the server now has them. */
-const upload = async (remote, kind, batch) => {
-  try {
-    await remote.writeBatch(kind, batch);
-    return batch;
-  } catch (error) {
-    if (error.reason !== "refused") throw error;
-    // One record edited since the preview refuses its whole batch.
-    return Promise.all(
-      batch.map(
-        async (record) => (await sendRecord(remote, kind, record)) ?? record,
-      ),
-    );
-  }
-};
+const upload = async (remote, kind, batch) =>
+  (await sendBatch(remote, kind, batch)).map(({ theirs, reason }, index) => {
+    if (reason) throw failure(reason);
+    return theirs ?? batch[index];
+  });
 
 /** If this is cut off, a new preview of the same file holds only what is left. */
 export const restoreBackup =

@@ -1,11 +1,11 @@
-import { isNewer } from "@hourkept/engine";
+import { chunksOf, groupedBy, isNewer } from "@hourkept/engine";
 import { receiveRecords } from "../operations/receive.js";
 import { reconcileOccurrences } from "../operations/save.js";
 import { selectLive } from "../selectors.js";
 import { deviceChanged } from "../slices/device.js";
 import { recordRefused, recordsSettled } from "../slices/queue.js";
 import { delayed, observe } from "../timing.js";
-import { sendRecord } from "./sendRecord.js";
+import { BATCH_SIZE, sendBatch } from "./sendBatch.js";
 
 // Long enough for the edit to be drawn and stored on the phone first.
 const SEND_DELAY = 100;
@@ -20,15 +20,16 @@ export const startSender = (store, remote) => {
   let answers = [];
   let stopped = false;
 
-  const send = async (key, { kind, id }) => {
-    const record = getState().records[kind][id];
-    inFlight.add(key);
-    const answer = await sendRecord(remote, kind, record).then(
-      (theirs) => ({ theirs }),
-      ({ reason }) => ({ reason: reason ?? "unknown" }),
+  const send = async (kind, batch) => {
+    const results = await sendBatch(
+      remote,
+      kind,
+      batch.map(({ record }) => record),
     );
     if (stopped) return;
-    answers.push({ key, kind, record, ...answer });
+    answers.push(
+      ...batch.map((sent, index) => ({ ...sent, ...results[index] })),
+    );
     pass.request();
   };
 
@@ -64,9 +65,17 @@ export const startSender = (store, remote) => {
   const sendQueue = () => {
     const state = getState();
     if (!selectLive(state)) return;
-    for (const [key, entry] of Object.entries(state.queue)) {
-      if (inFlight.size >= MOST_IN_FLIGHT) break;
-      if (!entry.refused && !inFlight.has(key)) send(key, entry);
+    const due = Object.entries(state.queue)
+      .filter(([key, { refused }]) => !refused && !inFlight.has(key))
+      .slice(0, MOST_IN_FLIGHT - inFlight.size)
+      .map(([key, { kind, id }]) => ({
+        key,
+        kind,
+        record: state.records[kind][id],
+      }));
+    for (const { key } of due) inFlight.add(key);
+    for (const [kind, entries] of groupedBy(due, (entry) => entry.kind)) {
+      for (const batch of chunksOf(entries, BATCH_SIZE)) send(kind, batch);
     }
     if (inFlight.size) stall.request();
   };

@@ -1,3 +1,4 @@
+import { startTransition } from "react";
 import { AccessibilityInfo } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
@@ -23,7 +24,10 @@ const CONFIG = Object.fromEntries(
 
 const show = (type) => (message, props) => {
   const visibilityTime = props || type === "error" ? 7000 : 3000;
-  Toast.show({ type, text1: message, props, visibilityTime });
+  // The change that the toast tells of is drawn first.
+  startTransition(() =>
+    Toast.show({ type, text1: message, props, visibilityTime }),
+  );
   AccessibilityInfo.announceForAccessibility(message);
 };
 

@@ -75,7 +75,7 @@ const LOOKS = [
   {
     colorScheme: "dark",
     viewport: { width: 390, height: 844 },
-    reducedMotion: "reduce",
+    reducedMotion: "no-preference",
   },
 ];
 

@@ -13,7 +13,11 @@ export const test = base.extend({
   openPhone: async ({ browser }, use) => {
     const faults = [];
     await use(async ({ now = aPlan().now, prepare, ...options } = {}) => {
-      const phone = await newPhone(browser, options);
+      // A click can miss a toast that is still sliding in.
+      const phone = await newPhone(browser, {
+        reducedMotion: "reduce",
+        ...options,
+      });
       const { page } = phone;
       page.on("pageerror", (error) => faults.push(error.stack));
       page.on(

@@ -23,3 +23,4 @@ jest.mock("expo-network", () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove: () => {} }),
 }));
+jest.mock("expo-font", () => ({ isLoaded: () => true }));

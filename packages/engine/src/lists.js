@@ -10,6 +10,14 @@ export const sortedBy = (items, ...keys) =>
     return 0;
   });
 
+/** Blocks by start, with ties in the same order on every device. */
+export const earliestFirst = (blocks) =>
+  sortedBy(
+    blocks,
+    (block) => block.start,
+    (block) => block.id,
+  );
+
 export const groupedBy = (items, keyOf) => {
   const groups = new Map();
   for (const item of items) {

@@ -1,6 +1,6 @@
 import { blocksBetween } from "../blocks/between.js";
 import { doneMinutesOf, isCounted, statusAt } from "../blocks/status.js";
-import { groupedBy, medianOf, sortedBy, sumOf } from "../lists.js";
+import { earliestFirst, groupedBy, medianOf, sumOf } from "../lists.js";
 import { isAway } from "../schedule/away.js";
 import { addDays, daysBetween } from "../time/dates.js";
 import { hourAt, todayOf } from "../time/zones.js";
@@ -20,15 +20,13 @@ export const scoredStart = (block) =>
 
 /** The resolved blocks of a range of dates as `{block, hour, done}`, oldest first. */
 export const outcomesBetween = ({ now, user, blocks }, from, to) =>
-  sortedBy(
+  earliestFirst(
     blocksBetween(blocks, from, to).filter(
       (block) =>
         isCounted(block) &&
         RESOLVED.has(statusAt(block, now)) &&
         !isAway(user, block.planDate),
     ),
-    (block) => block.start,
-    (block) => block.id,
   ).map((block) => ({
     block,
     hour: hourAt(scoredStart(block), block.timeZone ?? user.timeZone),

@@ -1,4 +1,4 @@
-import { groupedBy, sortedBy } from "../lists.js";
+import { earliestFirst, groupedBy, sortedBy } from "../lists.js";
 import { isAccepted } from "./decisions.js";
 import { isActive } from "../recurrence/rules.js";
 import { isWorkday } from "../schedule/workHours.js";
@@ -98,11 +98,9 @@ const overloads = ({ week, loadOn, blocksOn }) =>
       id: `overload/${load.date}`,
       kind: "overload",
       ...load,
-      blockIds: sortedBy(
-        blocksOn(load.date).filter(isInPlan),
-        (block) => block.start,
+      blockIds: earliestFirst(blocksOn(load.date).filter(isInPlan)).map(
         (block) => block.id,
-      ).map((block) => block.id),
+      ),
     }));
 
 /** Every pattern, each with its sentence and the blocks that were counted. */

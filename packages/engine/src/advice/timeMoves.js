@@ -1,4 +1,4 @@
-import { groupedBy, sortedBy } from "../lists.js";
+import { earliestFirst, groupedBy, sortedBy } from "../lists.js";
 import { startTimeOn } from "../recurrence/rules.js";
 import { isAway } from "../schedule/away.js";
 import { isWorkday } from "../schedule/workHours.js";
@@ -44,11 +44,7 @@ const concerns = (pattern, task, hour) =>
 const tasksInTrouble = (outlook, patterns, isDismissed) => {
   const { plan, loadOn, totalOf } = outlook;
   const ahead = groupedBy(
-    sortedBy(
-      plan.blocks.filter((block) => mayMoveBlock(outlook, block)),
-      (block) => block.start,
-      (block) => block.id,
-    ),
+    earliestFirst(plan.blocks.filter((block) => mayMoveBlock(outlook, block))),
     (block) => block.taskId,
   );
   const cases = plan.tasks.filter(mayMoveTask).flatMap((task) => {

@@ -1,4 +1,4 @@
-import { groupedBy, sortedBy } from "../lists.js";
+import { earliestFirst, groupedBy } from "../lists.js";
 import { isAway, joinedRanges } from "../schedule/away.js";
 import { DAY, datesBetween } from "../time/dates.js";
 import { todayOf } from "../time/zones.js";
@@ -28,11 +28,7 @@ export const daysToCatchUp = ({ now, user, blocks }, { since, until }) => {
       !block.settledAt &&
       !isAway(user, block.planDate),
   );
-  const inOrder = sortedBy(
-    unsettled,
-    (block) => block.start,
-    (block) => block.id,
-  );
+  const inOrder = earliestFirst(unsettled);
   return [...groupedBy(inOrder, (block) => block.planDate)].map(
     ([date, missed]) => ({ date, blocks: missed }),
   );

@@ -1,4 +1,4 @@
-import { sortedBy } from "../lists.js";
+import { earliestFirst } from "../lists.js";
 import { occurrencesBeyondHorizon } from "../recurrence/occurrences.js";
 import { isLive } from "../records/versions.js";
 import { addDays } from "../time/dates.js";
@@ -13,15 +13,13 @@ export const blocksPlannedOn = (plan, date) => [
 
 /** The blocks that touch a span which starts on `date`, earliest first. */
 export const blocksDuring = (plan, date, span) =>
-  sortedBy(
+  earliestFirst(
     [
       ...plan.blocks,
       ...[-1, 0, 1].flatMap((days) =>
         occurrencesBeyondHorizon(plan, addDays(date, days)),
       ),
     ].filter((block) => spansOverlap(spanOf(block), span) && isLive(block)),
-    (block) => block.start,
-    (block) => block.id,
   );
 
 /** What a day's timeline draws: an overnight block shows on both of its days. */

@@ -1,4 +1,4 @@
-import { indexedById, sortedBy } from "../lists.js";
+import { earliestFirst, indexedById } from "../lists.js";
 import { isActive } from "../recurrence/rules.js";
 import { isAway } from "../schedule/away.js";
 import { isOpen } from "./status.js";
@@ -17,11 +17,7 @@ export const remindersFor = ({ now, user, tasks, blocks }) => {
       active.has(block.taskId) &&
       !isAway(user, block.planDate),
   );
-  return sortedBy(
-    due,
-    (block) => block.start,
-    (block) => block.id,
-  )
+  return earliestFirst(due)
     .slice(0, MAX_PENDING)
     .map(({ id, start, taskId }) => ({
       blockId: id,

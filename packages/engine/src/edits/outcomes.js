@@ -1,6 +1,6 @@
 import { movedTo } from "../blocks/placement.js";
 import { awaitsOutcome, endOf, isOpen, isRunning } from "../blocks/status.js";
-import { findById, indexedById, sortedBy } from "../lists.js";
+import { earliestFirst, findById, indexedById } from "../lists.js";
 import { MAX_BLOCK_MINUTES } from "../records/limits.js";
 import { cleanLine } from "../records/text.js";
 import { editedByPerson, isLive } from "../records/versions.js";
@@ -82,7 +82,7 @@ export const restOfToday = (plan) => {
   const { now, user } = plan;
   const tasks = indexedById(plan.tasks);
   const midnight = daySpan(todayOf(plan), user.timeZone).end;
-  const rest = sortedBy(
+  const rest = earliestFirst(
     plan.blocks.filter(
       (block) =>
         endOf(block) > now &&
@@ -90,8 +90,6 @@ export const restOfToday = (plan) => {
         isOpen(block, now) &&
         !block.actualStart,
     ),
-    (block) => block.start,
-    (block) => block.id,
   );
   const isFixed = (block) => tasks.get(block.taskId)?.fixed;
   return {

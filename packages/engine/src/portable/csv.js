@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import { doneMinutesOf, statusAt, endOf } from "../blocks/status.js";
-import { indexedById, sortedBy } from "../lists.js";
+import { earliestFirst, indexedById } from "../lists.js";
 import { isLive } from "../records/versions.js";
 import { clockAt } from "../time/zones.js";
 
@@ -29,11 +29,7 @@ const COLUMNS = {
  */
 export const historyCsv = ({ users: [user], tasks, blocks }, now) => {
   const tasksById = indexedById(tasks);
-  const rows = sortedBy(
-    blocks.filter(isLive),
-    (block) => block.start,
-    (block) => block.id,
-  ).map((block) => ({
+  const rows = earliestFirst(blocks.filter(isLive)).map((block) => ({
     ...block,
     status: statusAt(block, now),
     timeZone: block.timeZone ?? user.timeZone,

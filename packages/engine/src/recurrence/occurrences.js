@@ -2,6 +2,7 @@ import { blocksSince } from "../blocks/between.js";
 import { newBlock, placementOf } from "../blocks/placement.js";
 import { awaitsOutcome, endOf, isCounted } from "../blocks/status.js";
 import {
+  earliestFirst,
   groupedBy,
   indexedById,
   memoized,
@@ -89,11 +90,7 @@ export const realignOccurrences = (plan, zone) => {
   const changed = untouched.flatMap((block) =>
     realigned(plan, tasks.get(block.taskId), block, zone),
   );
-  return sortedBy(
-    changed,
-    (block) => block.start,
-    (block) => block.id,
-  );
+  return earliestFirst(changed);
 };
 
 /** The occurrences that `dates` lack, oldest task first, and those with no room. */
